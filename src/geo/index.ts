@@ -1,0 +1,4 @@
+export * from './bbox';
+export * from './bearing';
+export * from './distance';
+export * from './mercator';

@@ -1,0 +1,3 @@
+export * from './coordinates';
+export {decodeLinkText} from './percentEncoding';
+export * from './shareLinks';
