@@ -31,16 +31,19 @@ export interface FileSystem {
   getFreeBytes(): Promise<number>;
   /** The URL from which the map view loads `path`. */
   getUrl(path: string): string;
+  /** Resolves to entry names, or to none when the directory does not exist. */
   listDirectory(path: string): Promise<string[]>;
+  /** Also creates missing parents, which no other method does. */
   makeDirectory(path: string): Promise<void>;
   readText(path: string): Promise<string>;
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Moves a file or a directory tree. `targetPath` must not exist. */
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing path is not an error. */
   remove(path: string): Promise<void>;
   computeSha256(path: string): Promise<string>;
-  /** Writes the response body to `targetPath`, replacing any existing file. */
+  /** Writes a 2xx response's body to `targetPath`, replacing any existing file. */
   download(request: DownloadRequest): Promise<{statusCode: number}>;
 }
 
@@ -52,12 +55,15 @@ export interface NetworkStatus {
 /** `denied` can be requested again; `blocked` changes only in system settings. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
-export interface LocationService {
+export interface PermissionService {
   checkPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface LocationService extends PermissionService {
   /** Reads the position once. Resolves to null when there is no fix. */
   getPosition(): Promise<LatLon | null>;
-  openSettings(): Promise<void>;
 }
 
 export interface SharedFile {
@@ -112,9 +118,43 @@ export interface SocialSignIn {
   authorize(provider: SocialProviderConfig): Promise<SocialCredential | null>;
 }
 
+/** Links that open the app, including the `url` of a tapped notification. */
 export interface IncomingLinks {
   getInitialUrl(): Promise<string | null>;
   subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
+export interface PushMessage {
+  /** A message replaces the notification that has the same id. */
+  id: string;
+  title: string;
+  body: string;
+  /** Delivered through `IncomingLinks` when the notification is tapped. */
+  url: string;
+  expiresAtMs: number;
+}
+
+export interface PushRegistration {
+  /** The name of the notification category in Android's settings. */
+  channelName: string;
+  /** The source of messages: the app's WebSocket. */
+  subscribe(listener: (message: PushMessage) => void): Unsubscribe;
+}
+
+export interface DeviceToken {
+  token: string;
+  platform: 'ios' | 'android';
+}
+
+export interface PushService extends PermissionService {
+  /** Shows each message as a notification. Replaces an earlier registration. */
+  register(registration: PushRegistration): Promise<DeviceToken>;
+  /** Stops receiving, removes all notifications and discards the token. */
+  unregister(): Promise<void>;
+  /** Reports each message, with or without notification permission. */
+  onMessage(listener: (message: PushMessage) => void): Unsubscribe;
+  /** Removes each notification whose id is not in `messageIds`. */
+  retainNotifications(messageIds: string[]): Promise<void>;
 }
 
 export interface Services {
@@ -131,4 +171,5 @@ export interface Services {
   documentPicker: DocumentPicker;
   socialSignIn: SocialSignIn;
   incomingLinks: IncomingLinks;
+  push: PushService;
 }
