@@ -1,0 +1,13 @@
+"""The server with CORS headers, because the browser preview runs on another port."""
+
+from starlette.middleware.cors import CORSMiddleware
+
+from config.asgi import application as server_application
+
+application = CORSMiddleware(
+    server_application,
+    allow_origin_regex=r"http://(127\.0\.0\.1|localhost):\d+",
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=["Content-Range", "ETag", "Retry-After"],
+)

@@ -1,0 +1,53 @@
+from uuid import uuid4
+
+import pytest
+from channels.layers import get_channel_layer
+from knox.models import AuthToken
+from rest_framework.test import APIClient
+
+from accounts.tests.factories import UserFactory
+
+
+@pytest.fixture(autouse=True)
+def _isolate_state(settings, tmp_path):
+    """Gives each test its own media directory and cache keys."""
+    settings.MEDIA_ROOT = str(tmp_path / "media")
+    settings.CACHES = {
+        alias: {**cache, "KEY_PREFIX": f"test-{uuid4()}"}
+        for alias, cache in settings.CACHES.items()
+    }
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return APIClient()
+
+
+@pytest.fixture
+def create_client(db):
+    """Returns a function that signs a user in on a new device."""
+
+    def create(user):
+        _, token = AuthToken.objects.create(user)
+        return APIClient(headers={"Authorization": f"Bearer {token}"})
+
+    return create
+
+
+@pytest.fixture
+def user_client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+def socket_recorder(transactional_db, settings):
+    """Records socket messages. They are sent on commit, so the test uses real transactions."""
+    settings.CHANNEL_LAYERS = {
+        "default": {"BACKEND": "realtime.tests.recording.RecordingChannelLayer"}
+    }
+    return get_channel_layer()
