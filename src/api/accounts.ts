@@ -1,0 +1,67 @@
+import type {ApiClient} from './client';
+import type {Account, Credentials, SocialProvider} from './types';
+
+export interface MapTransfer {
+  mapId: string;
+  newOwnerId: string;
+}
+
+export async function requestSignInCode(
+  client: ApiClient,
+  body: {email: string},
+): Promise<{resendAfterSeconds: number}> {
+  return (await client.post('/auth/code', body)).data;
+}
+
+export async function verifySignInCode(
+  client: ApiClient,
+  body: {email: string; code: string},
+): Promise<Credentials> {
+  return (await client.post('/auth/verify', body)).data;
+}
+
+export async function fetchSocialProviders(
+  client: ApiClient,
+): Promise<SocialProvider[]> {
+  return (await client.get('/auth/providers')).data.providers;
+}
+
+export async function verifySocialToken(
+  client: ApiClient,
+  body: {providerId: string; idToken: string; nonce: string},
+): Promise<Credentials> {
+  return (await client.post('/auth/social', body)).data;
+}
+
+export async function revokeSession(client: ApiClient): Promise<void> {
+  await client.post('/auth/sign-out');
+}
+
+export async function fetchAccount(client: ApiClient): Promise<Account> {
+  return (await client.get('/account')).data;
+}
+
+export async function updateAccount(
+  client: ApiClient,
+  body: {displayName: string},
+): Promise<Account> {
+  return (await client.patch('/account', body)).data;
+}
+
+export async function deleteAccount(
+  client: ApiClient,
+  body: {transfers: MapTransfer[]},
+): Promise<void> {
+  await client.delete('/account', {data: body});
+}
+
+export async function registerDeviceToken(
+  client: ApiClient,
+  body: {token: string; platform: string},
+): Promise<void> {
+  await client.put('/device-token', body);
+}
+
+export async function unregisterDeviceToken(client: ApiClient): Promise<void> {
+  await client.delete('/device-token');
+}

@@ -1,0 +1,136 @@
+import uniqBy from 'lodash/uniqBy';
+
+import type {ApiErrorCode} from '@/api/ApiError';
+import {createMap} from '@/api/maps';
+import type {Place, PlaceMap} from '@/api/types';
+
+import type {SyncContext, SyncNotice} from './context';
+import {
+  applyPlaceEdit,
+  type Edit,
+  isPlaceEdit,
+  type PlaceEdit,
+} from '../store/edit';
+
+const DELETION_TYPES: Edit['type'][] = [
+  'deleteMap',
+  'deletePlace',
+  'cancelPing',
+];
+const MISSING_RECORD_CODES: ApiErrorCode[] = [
+  'not_found',
+  'map_not_found',
+  'map_deleted',
+  'place_not_found',
+  'place_deleted',
+];
+const MAP_REFUSAL_CODES: ApiErrorCode[] = [
+  'map_not_found',
+  'map_deleted',
+  'place_limit_reached',
+];
+
+interface PlaceRefusal {
+  edit: PlaceEdit;
+  code: ApiErrorCode;
+}
+
+export function isAlreadyDeleted(edit: Edit, code: ApiErrorCode): boolean {
+  return (
+    DELETION_TYPES.includes(edit.type) && MISSING_RECORD_CODES.includes(code)
+  );
+}
+
+function isRefusedByMap({edit, code}: PlaceRefusal): boolean {
+  return edit.type === 'createPlace' && MAP_REFUSAL_CODES.includes(code);
+}
+
+/** A place created by `edits`, as they leave it. Undefined if they delete it. */
+function replayPlace(placeId: string, edits: Edit[]): Place | undefined {
+  if (
+    edits.some(
+      edit => edit.type === 'deleteMap' && edit.knownPlaceIds.includes(placeId),
+    )
+  ) {
+    return undefined;
+  }
+  return edits
+    .filter(isPlaceEdit)
+    .filter(edit => edit.place.id === placeId)
+    .reduce(applyPlaceEdit, undefined);
+}
+
+/** Asks the server, because the cached default map may itself be deleted. */
+async function fetchDefaultMap({
+  client,
+  store,
+  maps,
+}: SyncContext): Promise<PlaceMap> {
+  const {id, title, colour} = maps.buildDefaultMap();
+  const map = await createMap(client, {id, title, colour, isDefault: true});
+  store.addCreatedMap(map.id, map);
+  return map;
+}
+
+/**
+ * Marks a batch of `batchSize` edits as sent. A new place that its map refused
+ * is queued again for the default map, and any other refused edit is dropped.
+ */
+export async function resolveRefusals(
+  context: SyncContext,
+  batchSize: number,
+  refusals: PlaceRefusal[],
+): Promise<SyncNotice[]> {
+  const {store} = context;
+  const defaultMap = refusals.some(isRefusedByMap)
+    ? await fetchDefaultMap(context)
+    : undefined;
+  const queuedEdits = store.getQueuedEdits();
+  // A place that is queued again already includes the edits that precede it.
+  const requeuedPlaceIds = new Set(
+    store
+      .getUnsentEdits()
+      .slice(batchSize)
+      .flatMap(edit => (edit.type === 'createPlace' ? edit.place.id : [])),
+  );
+  const requeuedPlaces: Place[] = [];
+  const notices: SyncNotice[] = [];
+
+  for (const refusal of uniqBy(refusals, ({edit}) => edit.place.id)) {
+    const {edit, code} = refusal;
+    if (!isRefusedByMap(refusal)) {
+      if (
+        !isAlreadyDeleted(edit, code) &&
+        !requeuedPlaceIds.has(edit.place.id)
+      ) {
+        notices.push({
+          type: 'editsDropped',
+          code,
+          count: 1,
+          name: edit.place.name,
+        });
+      }
+      continue;
+    }
+    const place = replayPlace(edit.place.id, queuedEdits);
+    if (!place) {
+      continue;
+    }
+    const details = {code, count: 1, name: place.name};
+    if (place.mapId !== edit.place.mapId) {
+      requeuedPlaces.push(place);
+    } else if (defaultMap && defaultMap.id !== place.mapId) {
+      const {id: mapId, title: mapTitle} = defaultMap;
+      requeuedPlaces.push({...place, mapId, visibility: 'private'});
+      notices.push({type: 'placesRescued', mapId, mapTitle, ...details});
+    } else {
+      notices.push({type: 'editsDropped', ...details});
+    }
+  }
+
+  store.markSent(
+    batchSize,
+    requeuedPlaces.map(place => ({type: 'createPlace', place})),
+  );
+  return notices;
+}

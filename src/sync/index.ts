@@ -1,0 +1,10 @@
+export type {MapDraft, MapEditor} from './edits/MapEditor';
+export type {PlaceDraft, PlaceUpdate} from './edits/placeDraft';
+export type {PlaceEditor} from './edits/PlaceEditor';
+export type {SyncNotice} from './engine/context';
+export type {SyncEngine, SyncStatus} from './engine/SyncEngine';
+export {isPingActive} from './pings/isPingActive';
+export type {OutgoingPing, PingDraft, PingOutbox} from './pings/PingOutbox';
+export type {Session, SessionOptions} from './session/Session';
+export {SessionManager, type SessionState} from './session/SessionManager';
+export type {LocalStore} from './store/LocalStore';
