@@ -52,6 +52,8 @@ export interface MapOverlay {
   /** Read once, when the source is created. */
   cluster?: {radius: number; maxZoom: number};
   isPressable?: boolean;
+  /** Further sources of the same overlay. A map view receives them flattened. */
+  children?: MapOverlay[];
 }
 
 export interface MapPress {
@@ -74,7 +76,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   onPress(press: MapPress): void;
   /** Called on every frame of a gesture or an animation. */
-  onCameraMove(camera: Camera): void;
+  onCameraMove(camera: Camera, isGesture: boolean): void;
   onCameraIdle(camera: Camera): void;
 }
 

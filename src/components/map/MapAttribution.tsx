@@ -1,0 +1,47 @@
+import {Linking, Pressable, View} from 'react-native';
+
+import type {Attribution} from '@/basemap';
+import {Text} from '@/components/Text';
+import {useTheme} from '@/hooks/useTheme';
+import type {Padding} from '@/types/mapView';
+
+const BACKGROUND_ALPHA_HEX = 'E0';
+
+interface Props {
+  attribution: Attribution[];
+  padding: Padding;
+}
+
+export function MapAttribution({
+  attribution,
+  padding: {left, right, bottom},
+}: Props) {
+  const {colors} = useTheme();
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute flex-row px-2 pb-1"
+      style={{left, right, bottom}}>
+      <View
+        className="shrink flex-row flex-wrap gap-x-1 rounded-md px-1.5"
+        style={{backgroundColor: colors.surface + BACKGROUND_ALPHA_HEX}}>
+        {attribution.map(({text, url}) => (
+          <Pressable
+            key={text}
+            role="link"
+            hitSlop={{top: 8, bottom: 4}}
+            className="active:opacity-60"
+            onPress={() => Linking.openURL(url)}>
+            <Text
+              variant="caption"
+              tone="muted"
+              className="text-[11px] leading-[18px]"
+              maxFontSizeMultiplier={1.3}>
+              {text}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+    </View>
+  );
+}
