@@ -27,3 +27,11 @@ export {
 } from './grid';
 export {getChildGridLines, getGridLines, type GridLine} from './gridLines';
 export {getNatoSpelling} from './natoSpelling';
+export type {AddressContext} from './matchAddress';
+export {
+  type AddressMatch,
+  type AddressProblem,
+  type AddressResolution,
+  resolveTypedAddress,
+} from './resolveTypedAddress';
+export {normalizePastedText, removeDiacritics} from './unicode';

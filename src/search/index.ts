@@ -1,0 +1,2 @@
+export * from './resolveLocationQuery';
+export * from './textIndex';
