@@ -6,8 +6,8 @@ import {useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
 import type {MapViewComponent, MapViewProps} from '@/types/mapView';
 import type {FileSystem} from '@/types/services';
 
-import {WebMap} from '../../viewer/WebMap';
 import {addMapFileProtocols} from './mapFileProtocols';
+import {WebMap} from '../../viewer/WebMap';
 
 const CONTAINER_STYLE = {position: 'absolute', inset: 0} as const;
 

@@ -45,6 +45,6 @@ export function addMapFileProtocols(fileSystem: FileSystem): void {
         }),
       );
     }
-    return pmtilesProtocol.tilev4(request, abortController);
+    return pmtilesProtocol.tile(request, abortController);
   });
 }

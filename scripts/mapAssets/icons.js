@@ -60,9 +60,10 @@ function drawPin(name, color, lucideName) {
     height: 54,
     svg: `<g fill="${ON_MAP_COLOR}" filter="url(#shadow)">
         <rect x="4" y="2" width="44" height="44" rx="14"/>
-        <path d="M18 45h16l-6.6 7.6a1.9 1.9 0 0 1-2.8 0z"/>
+        <path d="M16.5 45h19l-8.1 8.1a1.9 1.9 0 0 1-2.8 0z"/>
       </g>
       <rect x="7" y="5" width="38" height="38" rx="11" fill="${color}"/>
+      <path d="M18.5 42h15L26 49.8z" fill="${color}"/>
       <g transform="translate(15.2 13.2) scale(0.9)" fill="none" stroke="${ON_MAP_COLOR}"
         stroke-width="2.2" stroke-linecap="round" stroke-linejoin="round">
         ${lucideName ? readSvgContent(`lucide-static/icons/${lucideName}.svg`) : ''}

@@ -7,7 +7,7 @@ import {drawIcons} from './icons';
 const GAP = 4;
 
 const SHADOW_FILTER = `<filter id="shadow" x="-20%" y="-20%" width="140%" height="140%">
-  <feDropShadow dx="0" dy="1" stdDeviation="1.4" flood-opacity="0.32"/>
+  <feDropShadow dx="0" dy="1" stdDeviation="1.4" flood-opacity="0.4"/>
 </filter>`;
 
 function buildIndexEntry({icon, x, y}, pixelRatio) {

@@ -8,7 +8,7 @@ import {
 } from '@/geo';
 import {CELL_SIZES_M, getSquareCenter} from '@/square';
 import {MOTION_DURATION_MS} from '@/theme/tokens';
-import type {Bbox, LatLon, Square} from '@/types/geo';
+import type {Bbox, Square} from '@/types/geo';
 import type {Camera, Padding, ScreenPoint, Size} from '@/types/mapView';
 
 export const MIN_ZOOM = 1;
@@ -90,6 +90,10 @@ export function getBboxCamera(
   return getCenteredCamera({center, zoom: Math.min(zoom, maxZoom)}, frame);
 }
 
+export function getSquareWidth(lat: number, zoom: number): number {
+  return CELL_SIZES_M.spot / getMetersPerPoint(lat, zoom);
+}
+
 /** The zoom at which a square at latitude `lat` is `width` pixels wide. */
 export function getSquareZoom(
   lat: number,
@@ -112,8 +116,7 @@ export function getSquareCamera(
   const {width, height, padding} = frame;
   const target = {center, zoom: camera.zoom};
   const {x, y} = projectToScreen(center, {...frame, ...camera});
-  const squareWidth =
-    CELL_SIZES_M.spot / getMetersPerPoint(center.lat, camera.zoom);
+  const squareWidth = getSquareWidth(center.lat, camera.zoom);
   const margin = SQUARE_MARGIN + squareWidth / 2;
   if (Math.max(-x, x - width, -y, y - height) > squareWidth) {
     return getCenteredCamera(target, frame);

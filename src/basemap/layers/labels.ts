@@ -9,6 +9,8 @@ import {interpolateZoom, matchClass, selectSourceLayer} from './expressions';
 
 type Label = Omit<SymbolLayerSpecification, 'type'>;
 
+const RANK: ExpressionSpecification = ['coalesce', ['get', 'rank'], 99];
+
 const IS_LANDMARK: ExpressionSpecification = [
   'all',
   ['has', 'name'],
@@ -36,7 +38,7 @@ function getPoiStyle({poi}: Palette): Omit<Label, 'id'> {
       'text-padding': 14,
       'text-anchor': 'top',
       'text-offset': [0, 1.1],
-      'symbol-sort-key': ['get', 'rank'],
+      'symbol-sort-key': RANK,
     },
     paint: {
       'text-color': [
@@ -130,7 +132,7 @@ function listLabels(palette: Palette): Label[] {
         'text-transform': 'uppercase',
         'text-letter-spacing': 0.08,
         'text-padding': 12,
-        'symbol-sort-key': ['get', 'rank'],
+        'symbol-sort-key': RANK,
       },
     },
     {
@@ -150,7 +152,7 @@ function listLabels(palette: Palette): Label[] {
           ['match', ['get', 'class'], 'city', 18, 13],
         ],
         'text-padding': 8,
-        'symbol-sort-key': ['get', 'rank'],
+        'symbol-sort-key': RANK,
       },
       paint: {'text-color': palette.text},
     },

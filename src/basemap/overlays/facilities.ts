@@ -4,13 +4,13 @@ import type {MapOverlay} from '@/types/mapView';
 
 import {type FacilityPinCategory, getFacilitySprite} from '../assets';
 import {createFeatureCollection, createPointFeature} from '../geojson';
-import {IS_POINT} from '../layers/expressions';
 import {
   buildPinLabelLayer,
   buildPinLayer,
   matchId,
   type PinProperties,
 } from './pinLayers';
+import {IS_POINT} from '../layers/expressions';
 
 export const FACILITIES_OVERLAY_ID = 'facilities';
 

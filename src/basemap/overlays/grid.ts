@@ -12,6 +12,7 @@ const BUILD_ZOOM = 17;
 const FADE_START_ZOOM = 17.3;
 const FADE_END_ZOOM = 18.2;
 const LINE_OPACITY = 0.13;
+const MARGIN = 500;
 
 function coversViewport(
   [west, south, east, north]: Bbox,
@@ -28,7 +29,7 @@ function coversViewport(
 }
 
 /**
- * The area that needs grid lines: the viewport and one more on every side.
+ * The area that needs grid lines: the viewport and MARGIN pixels around it.
  * Returns `currentBbox` while that suffices, so most frames rebuild nothing.
  */
 export function getGridBbox(
@@ -42,8 +43,14 @@ export function getGridBbox(
     return currentBbox;
   }
   const {width, height} = viewport;
-  const southWest = unprojectFromScreen({x: -width, y: 2 * height}, viewport);
-  const northEast = unprojectFromScreen({x: 2 * width, y: -height}, viewport);
+  const southWest = unprojectFromScreen(
+    {x: -MARGIN, y: height + MARGIN},
+    viewport,
+  );
+  const northEast = unprojectFromScreen(
+    {x: width + MARGIN, y: -MARGIN},
+    viewport,
+  );
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
 }
 

@@ -56,6 +56,7 @@ export function buildPinLabelLayer(
   id: string,
   filter: FilterSpecification,
   scheme: ColorScheme,
+  translation: ExpressionSpecification | [number, number] = [0, 0],
 ): OverlayLayer {
   return {
     id,
@@ -75,6 +76,7 @@ export function buildPinLabelLayer(
       'text-color': THEME_COLORS[scheme].text,
       'text-halo-color': PALETTES[scheme].halo,
       'text-halo-width': 1.6,
+      'text-translate': translation,
     },
   };
 }

@@ -11,6 +11,7 @@ import {
   type MapColorName,
   type PinVariant,
 } from '../assets';
+import {getSquareWidth, MAX_ZOOM} from '../camera';
 import {
   createBboxFeature,
   createFeatureCollection,
@@ -62,6 +63,20 @@ function createPinFeature(pin: PlacePin, color: MapColorName) {
     badge: String(pin.number ?? ''),
   };
   return createPointFeature(pin, properties);
+}
+
+/** Keeps a label below its place's square, which doubles in size with each zoom level. */
+function getLabelTranslation(lat: number): ExpressionSpecification {
+  const maxOffset = Math.round(getSquareWidth(lat, MAX_ZOOM) / 2);
+  return [
+    'interpolate',
+    ['exponential', 2],
+    ['zoom'],
+    16,
+    ['literal', [0, 0]],
+    MAX_ZOOM,
+    ['literal', [0, maxOffset]],
+  ];
 }
 
 function buildClusterLayers({pins, color}: PlacesOptions): OverlayLayer[] {
@@ -147,7 +162,6 @@ function buildSquaresOverlay({pins, color}: PlacesOptions): MapOverlay {
 function buildSelectedOverlay({
   pins,
   color,
-  scheme,
   selectedId,
 }: PlacesOptions): MapOverlay {
   const selectedPins = pins.filter(pin => pin.id === selectedId);
@@ -159,7 +173,6 @@ function buildSelectedOverlay({
       selectedPins.map(pin => createPinFeature(pin, color)),
     ),
     layers: [
-      buildPinLabelLayer('selected-place-label', matchId(selectedId), scheme),
       buildPinLayer('selected-place-pin', matchId(selectedId), {
         isSelected: true,
       }),
@@ -169,6 +182,7 @@ function buildSelectedOverlay({
 
 export function buildPlacesOverlay(options: PlacesOptions): MapOverlay {
   const {pins, color, scheme, selectedId} = options;
+  const labelTranslation = getLabelTranslation(pins[0]?.lat ?? 0);
   const isUnselectedPin: ExpressionSpecification = [
     'all',
     ['!', IS_CLUSTER],
@@ -183,7 +197,18 @@ export function buildPlacesOverlay(options: PlacesOptions): MapOverlay {
       pins.map(pin => createPinFeature(pin, color)),
     ),
     layers: [
-      buildPinLabelLayer('place-label', isUnselectedPin, scheme),
+      buildPinLabelLayer(
+        'place-label',
+        isUnselectedPin,
+        scheme,
+        labelTranslation,
+      ),
+      buildPinLabelLayer(
+        'selected-place-label',
+        matchId(selectedId),
+        scheme,
+        labelTranslation,
+      ),
       ...buildClusterLayers(options),
       buildPinLayer('place-pin', isUnselectedPin),
     ],

@@ -1,0 +1,4 @@
+module.exports = {
+  env: {node: true},
+  settings: {'import/internal-regex': '^@/'},
+};
