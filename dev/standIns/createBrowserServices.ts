@@ -1,6 +1,6 @@
 import type {Services} from '@/types/services';
 
-import {PORTS} from '../ports';
+import {getLocalUrl, PORTS} from '../ports';
 import {blockServerWhileOffline} from './blockServerWhileOffline';
 import {createBrowserMapView} from './BrowserMapView';
 import {clipboard} from './clipboard';
@@ -28,7 +28,7 @@ declare global {
 }
 
 export function createBrowserServices(): Services {
-  const serverUrl = `http://127.0.0.1:${PORTS.server}`;
+  const serverUrl = getLocalUrl(PORTS.server);
   const push = new FakePush(crypto.randomUUID(), openLink);
 
   blockServerWhileOffline(serverUrl);

@@ -1,0 +1,19 @@
+// Hermes has no crypto.getRandomValues, and React Native's URL is partial.
+import 'react-native-get-random-values';
+import 'react-native-url-polyfill/auto';
+
+import {AppRegistry} from 'react-native';
+
+import {createNativeServices} from '@/native/createNativeServices';
+
+import {name as appName} from './app.json';
+
+import {App} from '@/App';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

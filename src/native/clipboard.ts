@@ -1,0 +1,8 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+
+import type {Clipboard} from '@/types/services';
+
+export const clipboard: Clipboard = {
+  getText: () => NativeClipboard.getString(),
+  setText: text => NativeClipboard.setString(text),
+};
