@@ -1,0 +1,74 @@
+// Builds both release bundles, compiles them to Hermes bytecode, and fails if
+// either contains development or test code.
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = 'build/bundles';
+const HERMESC_PATH = path.join(
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+const FORBIDDEN_SOURCE_PATTERNS = [
+  /^(bench|dev|e2e|test)\//,
+  /^src\/.*\.test\.tsx?$/,
+  /^node_modules\/(maplibre-gl|react-dom|react-native-web)\//,
+];
+
+function buildBundle(platform: string, bundlePath: string): void {
+  execFileSync(
+    'node_modules/.bin/react-native',
+    [
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      // As in the native builds, which leave optimization to hermesc.
+      '--minify=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+      `--sourcemap-sources-root=${process.cwd()}`,
+      `--assets-dest=${path.dirname(bundlePath)}`,
+    ],
+    {stdio: 'inherit'},
+  );
+}
+
+function compileBundle(bundlePath: string, bytecodePath: string): void {
+  execFileSync(
+    HERMESC_PATH,
+    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    {stdio: 'inherit'},
+  );
+}
+
+function checkSources(sourceMapPath: string): void {
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  // Paths in any other form would match none of the patterns.
+  if (!sources.includes('src/App.tsx')) {
+    throw new Error(`${sourceMapPath} does not list src/App.tsx`);
+  }
+  const forbiddenSources = sources.filter(source =>
+    FORBIDDEN_SOURCE_PATTERNS.some(pattern => pattern.test(source)),
+  );
+  if (forbiddenSources.length > 0) {
+    throw new Error(
+      `${sourceMapPath} lists sources that must not ship:\n${forbiddenSources.join('\n')}`,
+    );
+  }
+}
+
+// One at a time: loading the Metro config empties NativeWind's shared cache.
+for (const platform of ['android', 'ios']) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'index.bundle');
+  const bytecodePath = `${bundlePath}.hbc`;
+  mkdirSync(path.dirname(bundlePath), {recursive: true});
+  buildBundle(platform, bundlePath);
+  checkSources(`${bundlePath}.map`);
+  compileBundle(bundlePath, bytecodePath);
+  const sizeMb = statSync(bytecodePath).size / 1_000_000;
+  console.log(`${platform}: ${sizeMb.toFixed(1)} MB of Hermes bytecode`);
+}
