@@ -2,6 +2,7 @@ import axios, {
   type AxiosAdapter,
   type AxiosError,
   type AxiosInstance,
+  type AxiosResponse,
 } from 'axios';
 
 import {ApiError} from './ApiError';
@@ -40,6 +41,14 @@ function convertError({response, message}: RequestError): ApiError {
   );
 }
 
+/** A captive portal answers 200 with HTML, which must not count as success. */
+function requireJsonBody(response: AxiosResponse): AxiosResponse {
+  if (typeof response.data === 'string' && response.data !== '') {
+    throw new ApiError('no_connection', 'The response body is not JSON.');
+  }
+  return response;
+}
+
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const client = axios.create({
     baseURL: `${options.serverUrl}/api`,
@@ -54,7 +63,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
     return config;
   });
-  client.interceptors.response.use(undefined, (error: RequestError) => {
+  client.interceptors.response.use(requireJsonBody, (error: RequestError) => {
     if (error.response?.status === 401) {
       options.onUnauthorized?.();
     }

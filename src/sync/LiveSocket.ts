@@ -2,14 +2,17 @@ import type {SocketMessage} from '@/api/types';
 
 import {getBackoffDelayMs} from './backoff';
 
-const UNAUTHORIZED_CLOSE_CODE = 4401;
 const READY_TIMEOUT_MS = 20_000;
 
 /** The part of `WebSocket` that the app uses. */
-export type SocketConnection = Pick<
-  WebSocket,
-  'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'
->;
+export interface SocketConnection {
+  addEventListener(
+    type: 'open' | 'message' | 'close',
+    listener: (event: {type?: string; data?: unknown; code?: number}) => void,
+  ): void;
+  send(text: string): void;
+  close(): void;
+}
 
 interface LiveSocketOptions {
   serverUrl: string;
@@ -17,7 +20,6 @@ interface LiveSocketOptions {
   createSocket?: (url: string) => SocketConnection;
   onMessage(message: SocketMessage): void;
   onConnectionLost(): void;
-  onUnauthorized(): void;
 }
 
 function parseMessage(text: string): SocketMessage | undefined {
@@ -44,26 +46,34 @@ export class LiveSocket {
       token,
       createSocket = url => new WebSocket(url),
     } = this.options;
-    const socket = createSocket(
+    const socket: SocketConnection = createSocket(
       `${serverUrl.replace(/^http/, 'ws')}/api/socket`,
     );
-    socket.onopen = () =>
-      socket.send(JSON.stringify({type: 'authenticate', token}));
-    socket.onmessage = event => this.handleMessage(parseMessage(event.data));
-    socket.onclose = event => this.handleClose(event.code);
+    const addListener: SocketConnection['addEventListener'] = (
+      type,
+      listener,
+    ) =>
+      socket.addEventListener(type, event => {
+        if (socket === this.socket) {
+          listener(event);
+        }
+      });
+    addListener('open', () =>
+      socket.send(JSON.stringify({type: 'authenticate', token})),
+    );
+    addListener('message', event =>
+      this.handleMessage(parseMessage(String(event.data))),
+    );
+    addListener('close', () => this.handleClose());
     this.socket = socket;
     this.timer = setTimeout(() => this.handleClose(), READY_TIMEOUT_MS);
   }
 
   disconnect(): void {
     clearTimeout(this.timer);
-    if (this.socket) {
-      this.socket.onopen = null;
-      this.socket.onmessage = null;
-      this.socket.onclose = null;
-      this.socket.close();
-      this.socket = undefined;
-    }
+    const {socket} = this;
+    this.socket = undefined;
+    socket?.close();
   }
 
   private handleMessage(message: SocketMessage | undefined): void {
@@ -76,12 +86,8 @@ export class LiveSocket {
     }
   }
 
-  private handleClose(code?: number): void {
+  private handleClose(): void {
     this.disconnect();
-    if (code === UNAUTHORIZED_CLOSE_CODE) {
-      this.options.onUnauthorized();
-      return;
-    }
     this.failureCount += 1;
     this.timer = setTimeout(
       () => this.connect(),

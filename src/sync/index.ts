@@ -3,6 +3,7 @@ export type {PlaceDraft, PlaceUpdate} from './edits/placeDraft';
 export type {PlaceEditor} from './edits/PlaceEditor';
 export type {SyncNotice} from './engine/context';
 export type {SyncEngine, SyncStatus} from './engine/SyncEngine';
+export type {SocketConnection} from './LiveSocket';
 export {isPingActive} from './pings/isPingActive';
 export type {OutgoingPing, PingDraft, PingOutbox} from './pings/PingOutbox';
 export type {Session, SessionOptions} from './session/Session';

@@ -40,15 +40,19 @@ export function getChanges(
     position !== undefined && position.squareCode !== place.squareCode;
   const street = update.street ?? (isNewSquare ? '' : place.street);
   const isNewMap = map.id !== place.mapId;
-  const visibility = limitVisibility(update.visibility ?? 'private', map);
-  const isNewVisibility =
-    update.visibility !== undefined && visibility !== place.visibility;
+  const visibility = limitVisibility(
+    update.visibility ?? (isNewMap ? 'private' : place.visibility),
+    map,
+  );
+  // The server makes a moved place private unless the same edit shares it again.
+  const sendsVisibility =
+    visibility !== place.visibility || (isNewMap && visibility !== 'private');
   return {
     ...(name !== place.name && {name}),
     ...(note !== place.note && {note}),
     ...(isNewSquare && position),
     ...((isNewSquare || street !== place.street) && {street}),
     ...(isNewMap && {mapId: map.id}),
-    ...((isNewMap || isNewVisibility) && {visibility}),
+    ...(sendsVisibility && {visibility}),
   };
 }

@@ -60,6 +60,14 @@ function replayPlace(placeId: string, edits: Edit[]): Place | undefined {
     .reduce(applyPlaceEdit, undefined);
 }
 
+function needsDefaultMap(refusals: PlaceRefusal[], edits: Edit[]): boolean {
+  return refusals
+    .filter(isRefusedByMap)
+    .some(
+      ({edit: {place}}) => replayPlace(place.id, edits)?.mapId === place.mapId,
+    );
+}
+
 /** Asks the server, because the cached default map may itself be deleted. */
 async function fetchDefaultMap({
   client,
@@ -82,16 +90,15 @@ export async function resolveRefusals(
   refusals: PlaceRefusal[],
 ): Promise<SyncNotice[]> {
   const {store} = context;
-  const defaultMap = refusals.some(isRefusedByMap)
+  const defaultMap = needsDefaultMap(refusals, store.getQueuedEdits())
     ? await fetchDefaultMap(context)
     : undefined;
+  // Read again, because the user may have edited during that request.
   const queuedEdits = store.getQueuedEdits();
-  // A place that is queued again already includes the edits that precede it.
-  const requeuedPlaceIds = new Set(
-    store
-      .getUnsentEdits()
-      .slice(batchSize)
-      .flatMap(edit => (edit.type === 'createPlace' ? edit.place.id : [])),
+  const newPlaceIds = new Set(
+    queuedEdits.flatMap(edit =>
+      edit.type === 'createPlace' ? edit.place.id : [],
+    ),
   );
   const requeuedPlaces: Place[] = [];
   const notices: SyncNotice[] = [];
@@ -99,10 +106,10 @@ export async function resolveRefusals(
   for (const refusal of uniqBy(refusals, ({edit}) => edit.place.id)) {
     const {edit, code} = refusal;
     if (!isRefusedByMap(refusal)) {
-      if (
-        !isAlreadyDeleted(edit, code) &&
-        !requeuedPlaceIds.has(edit.place.id)
-      ) {
+      // The refusal of a place's creation already accounts for its later edits.
+      const followsRefusedCreation =
+        code === 'place_not_found' && newPlaceIds.has(edit.place.id);
+      if (!followsRefusedCreation && !isAlreadyDeleted(edit, code)) {
         notices.push({
           type: 'editsDropped',
           code,

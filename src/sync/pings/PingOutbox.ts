@@ -186,10 +186,13 @@ export class PingOutbox {
     }
   }
 
+  /** `sent` is final, even if a request for that ping fails afterwards. */
   private updatePing(pingId: string, changes: Partial<OutgoingPing>): void {
     this.setPings(
       this.pings.map(ping =>
-        ping.id === pingId ? {...ping, ...changes} : ping,
+        ping.id === pingId && ping.status !== 'sent'
+          ? {...ping, ...changes}
+          : ping,
       ),
     );
   }

@@ -80,9 +80,8 @@ export class Session {
       serverUrl,
       token,
       createSocket,
-      onUnauthorized,
       onMessage: message => this.handleMessage(message),
-      // While the socket is down, its reconnection attempts double as polling.
+      // This polls while the socket is down, and gets the 401 of a revoked session.
       onConnectionLost: this.engine.requestSync,
     });
   }

@@ -56,11 +56,11 @@ export function applyPlaceEdit(
   switch (edit.type) {
     case 'createPlace':
       return edit.place;
-    case 'updatePlace': {
+    case 'updatePlace':
       // A move carries its place, so the target map loads without the source map.
-      const original = edit.changes.mapId ? (place ?? edit.place) : place;
-      return original && {...original, ...edit.changes};
-    }
+      return edit.changes.mapId
+        ? {...(place ?? edit.place), visibility: 'private', ...edit.changes}
+        : place && {...place, ...edit.changes};
     case 'deletePlace':
       return undefined;
   }
