@@ -2,13 +2,13 @@ import type {FileSystem} from '@/types/services';
 
 // Files are kept in Cache Storage, which survives a reload. A directory exists
 // only as the prefix of its files' paths.
-const CACHE_NAME = 'files';
+const cachePromise = caches.open('files');
 const CACHE_KEY_PREFIX = `${window.location.origin}/`;
 
 const getCacheKey = (path: string) => CACHE_KEY_PREFIX + encodeURI(path);
 
 async function findBlob(path: string): Promise<Blob | undefined> {
-  const cache = await caches.open(CACHE_NAME);
+  const cache = await cachePromise;
   const response = await cache.match(getCacheKey(path));
   return response?.blob();
 }
@@ -22,12 +22,12 @@ async function readBlob(path: string): Promise<Blob> {
 }
 
 async function writeBlob(path: string, blob: Blob): Promise<void> {
-  const cache = await caches.open(CACHE_NAME);
+  const cache = await cachePromise;
   await cache.put(getCacheKey(path), new Response(blob));
 }
 
 async function listPaths(prefix: string): Promise<string[]> {
-  const cache = await caches.open(CACHE_NAME);
+  const cache = await cachePromise;
   const requests = await cache.keys();
   return requests
     .map(({url}) => decodeURI(url.slice(CACHE_KEY_PREFIX.length)))
@@ -79,7 +79,7 @@ export const fileSystem: FileSystem = {
   },
 
   async remove(path) {
-    const cache = await caches.open(CACHE_NAME);
+    const cache = await cachePromise;
     const paths = await listPaths(`${path}/`);
     await Promise.all(
       paths.map(filePath => cache.delete(getCacheKey(filePath))),
