@@ -1,8 +1,9 @@
 import FlatQueue from 'flatqueue';
 
+import {getOppositeEnd} from './chains';
 import {getPlaneDistanceM} from './projection';
 import type {SnapPair} from './snap';
-import type {Arc, GraphNode, Snap, WalkGraph} from './types';
+import type {Chain, GraphNode, Snap, WalkGraph} from './types';
 
 /** The walk between a snap and one end of its chain. */
 export interface ChainEnd {
@@ -14,11 +15,11 @@ export interface ChainEnd {
 export interface Path {
   lengthM: number;
   /** Null when the path stays between the two snaps on their shared chain. */
-  via: {exit: ChainEnd; arcs: Arc[]; entry: ChainEnd} | null;
+  via: {exit: ChainEnd; chains: Chain[]; entry: ChainEnd} | null;
 }
 
 /** The nearer end comes first, so a lookup by node takes the shorter way around a loop. */
-function getChainEnds({segment: {chain}, offsetM}: Snap): [ChainEnd, ChainEnd] {
+function getChainEnds({chain, offsetM}: Snap): [ChainEnd, ChainEnd] {
   const first: ChainEnd = {node: chain.first, side: 'first', lengthM: offsetM};
   const last: ChainEnd = {
     node: chain.last,
@@ -29,16 +30,16 @@ function getChainEnds({segment: {chain}, offsetM}: Snap): [ChainEnd, ChainEnd] {
 }
 
 function tracePath(exits: ChainEnd[], entry: ChainEnd): Path {
-  const arcs: Arc[] = [];
+  const chains: Chain[] = [];
   let node = entry.node;
-  while (node.previousArc) {
-    arcs.push(node.previousArc);
-    node = node.previousArc.source;
+  while (node.previousChain) {
+    chains.push(node.previousChain);
+    node = getOppositeEnd(node.previousChain, node);
   }
   const exit = exits.find(candidate => candidate.node === node)!;
   return {
     lengthM: entry.node.costM + entry.lengthM,
-    via: {exit, arcs: arcs.reverse(), entry},
+    via: {exit, chains: chains.reverse(), entry},
   };
 }
 
@@ -50,10 +51,10 @@ export function findShortestPath(
   const {heuristicScale} = graph;
   const searchId = ++graph.searchCount;
   const queue = new FlatQueue<GraphNode>();
-  const enqueueNode = (node: GraphNode, costM: number, arc: Arc | null) => {
+  const enqueueNode = (node: GraphNode, costM: number, chain: Chain | null) => {
     node.searchId = searchId;
     node.costM = costM;
-    node.previousArc = arc;
+    node.previousChain = chain;
     node.isSettled = false;
     queue.push(node, costM + heuristicScale * getPlaneDistanceM(node, endSnap));
   };
@@ -73,7 +74,7 @@ export function findShortestPath(
     getOverestimateM(farEntry),
   );
 
-  const isSameChain = startSnap.segment.chain === endSnap.segment.chain;
+  const isSameChain = startSnap.chain === endSnap.chain;
   let best: Path = {
     lengthM: isSameChain
       ? Math.abs(endSnap.offsetM - startSnap.offsetM)
@@ -92,13 +93,17 @@ export function findShortestPath(
         best = tracePath(exits, entry);
       }
     }
-    const {arcs} = node;
-    for (let index = 0, arcCount = arcs.length; index < arcCount; index++) {
-      const arc = arcs[index]!;
-      const {target} = arc;
-      const costM = node.costM + arc.chain.lengthM;
+    const {chains} = node;
+    for (
+      let index = 0, chainCount = chains.length;
+      index < chainCount;
+      index++
+    ) {
+      const chain = chains[index]!;
+      const target = getOppositeEnd(chain, node);
+      const costM = node.costM + chain.lengthM;
       if (target.searchId !== searchId || costM < target.costM) {
-        enqueueNode(target, costM, arc);
+        enqueueNode(target, costM, chain);
       }
     }
   }

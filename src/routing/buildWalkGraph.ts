@@ -1,13 +1,14 @@
 import {isValidPosition} from '@/geo';
 import type {LatLon} from '@/types/geo';
 
-import {buildChains} from './chains';
+import {buildChains, getOppositeEnd} from './chains';
+import {buildEdgeIndex} from './edgeIndex';
 import {createProjection, getPlaneDistanceM} from './projection';
 import type {
   Chain,
+  Edge,
   GraphNode,
   Projection,
-  SegmentIndex,
   WalkGraph,
   WalkGraphData,
 } from './types';
@@ -22,29 +23,36 @@ function createNode(position: LatLon, projection: Projection): GraphNode {
     searchId: 0,
     costM: 0,
     isSettled: false,
-    previousArc: null,
-    arcs: [],
+    previousChain: null,
+    chains: [],
     position,
     edges: [],
     componentId: NO_COMPONENT,
   };
 }
 
-function createNodes(data: WalkGraphData, projection: Projection): GraphNode[] {
+function createNodesById(
+  data: WalkGraphData,
+  projection: Projection,
+): Map<number, GraphNode> {
   const nodesById = new Map<number, GraphNode>();
-  const nodes = data.nodes.map(([id, lat, lon]) => {
+  data.nodes.forEach(([id, lat, lon]) => {
     const position = {lat, lon};
     if (!isValidPosition(position)) {
       throw new RangeError(
         `Node ${id} is out of range: lat=${lat}, lon=${lon}`,
       );
     }
-    const node = createNode(position, projection);
-    nodesById.set(id, node);
-    return node;
+    nodesById.set(id, createNode(position, projection));
   });
+  return nodesById;
+}
 
-  data.edges.forEach(([fromId, toId, lengthM]) => {
+function createEdges(
+  data: WalkGraphData,
+  nodesById: Map<number, GraphNode>,
+): Edge[] {
+  return data.edges.map(([fromId, toId, lengthM]) => {
     const from = nodesById.get(fromId);
     const to = nodesById.get(toId);
     if (!from || !to) {
@@ -53,19 +61,19 @@ function createNodes(data: WalkGraphData, projection: Projection): GraphNode[] {
     if (!(lengthM >= 0)) {
       throw new RangeError(`Edge ${fromId}-${toId} has lengthM=${lengthM}`);
     }
-    const edge = {from, to, lengthM, isMerged: false};
+    const edge = {from, to, lengthM, chain: null, positionIndex: 0, offsetM: 0};
     from.edges.push(edge);
     to.edges.push(edge);
+    return edge;
   });
-  return nodes;
 }
 
 function labelComponent(root: GraphNode, componentId: number): void {
   root.componentId = componentId;
   const stack = [root];
   for (let node = stack.pop(); node; node = stack.pop()) {
-    for (let index = 0; index < node.arcs.length; index++) {
-      const {target} = node.arcs[index]!;
+    for (let index = 0; index < node.chains.length; index++) {
+      const target = getOppositeEnd(node.chains[index]!, node);
       if (target.componentId === NO_COMPONENT) {
         target.componentId = componentId;
         stack.push(target);
@@ -78,8 +86,8 @@ function connectChains(chains: Chain[]): void {
   chains.forEach(chain => {
     const {first, last} = chain;
     if (first !== last) {
-      first.arcs.push({source: first, target: last, chain});
-      last.arcs.push({source: last, target: first, chain});
+      first.chains.push(chain);
+      last.chains.push(chain);
     }
   });
   chains.forEach(({first}, index) => {
@@ -101,12 +109,14 @@ function getHeuristicScale(chains: Chain[]): number {
 export function buildWalkGraph(data: WalkGraphData): WalkGraph {
   const [, lat, lon] = data.nodes[0] ?? [0, 0, 0];
   const projection = createProjection({lat, lon});
-  const segmentIndex: SegmentIndex = new Map();
-  const chains = buildChains(createNodes(data, projection), segmentIndex);
+  const nodesById = createNodesById(data, projection);
+  const edges = createEdges(data, nodesById);
+  const {chains, positions} = buildChains(edges);
   connectChains(chains);
   return {
     projection,
-    segmentIndex,
+    edgeIndex: buildEdgeIndex(edges),
+    positions,
     heuristicScale: getHeuristicScale(chains),
     searchCount: 0,
   };

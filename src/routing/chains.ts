@@ -1,33 +1,38 @@
-import {addSegment} from './segmentIndex';
-import type {Chain, Edge, GraphNode, SegmentIndex} from './types';
+import type {LatLon} from '@/types/geo';
 
-/** Follows `firstEdge` from `first` to the next junction or dead end, indexing each segment. */
+import type {Chain, Edge, GraphNode} from './types';
+
+export function getOppositeEnd(chain: Chain, node: GraphNode): GraphNode {
+  return chain.first === node ? chain.last : chain.first;
+}
+
+/** Follows `firstEdge` from `first` to the next junction or dead end, appending to `positions`. */
 function traceChain(
   first: GraphNode,
   firstEdge: Edge,
-  segmentIndex: SegmentIndex,
+  positions: LatLon[],
 ): Chain {
-  const chain: Chain = {
+  const firstIndex = positions.length;
+  const chain = {
     first,
     last: first,
-    positions: [first.position],
     lengthM: 0,
+    firstIndex,
+    lastIndex: firstIndex,
   };
+  positions.push(first.position);
   let edge = firstEdge;
-  while (!edge.isMerged) {
-    const from = chain.last;
-    const to = edge.from === from ? edge.to : edge.from;
-    addSegment(segmentIndex, {
-      from,
-      to,
-      lengthM: edge.lengthM,
-      chain,
-      positionIndex: chain.positions.length - 1,
-      offsetM: chain.lengthM,
-    });
-    edge.isMerged = true;
+  while (!edge.chain) {
+    const to = edge.from === chain.last ? edge.to : edge.from;
+    edge.from = chain.last;
+    edge.to = to;
+    edge.chain = chain;
+    edge.offsetM = chain.lengthM;
+    edge.positionIndex = positions.length;
+    positions.push(to.position);
+
     chain.last = to;
-    chain.positions.push(to.position);
+    chain.lastIndex = edge.positionIndex;
     chain.lengthM += edge.lengthM;
     if (to.edges.length !== 2) {
       break;
@@ -37,22 +42,21 @@ function traceChain(
   return chain;
 }
 
-/** Merges the edges of `nodes` into chains, and adds every segment to `segmentIndex`. */
-export function buildChains(
-  nodes: GraphNode[],
-  segmentIndex: SegmentIndex,
-): Chain[] {
+/** Assigns each of `edges` to a chain. */
+export function buildChains(edges: Edge[]) {
   const chains: Chain[] = [];
-  const traceChainsFrom = (node: GraphNode) => {
-    for (let index = 0; index < node.edges.length; index++) {
-      const edge = node.edges[index]!;
-      if (!edge.isMerged) {
-        chains.push(traceChain(node, edge, segmentIndex));
-      }
+  const positions: LatLon[] = [];
+  edges.forEach(edge => {
+    const end = edge.from.edges.length === 2 ? edge.to : edge.from;
+    if (!edge.chain && end.edges.length !== 2) {
+      chains.push(traceChain(end, edge, positions));
     }
-  };
-  nodes.filter(node => node.edges.length !== 2).forEach(traceChainsFrom);
+  });
   // The edges that remain form rings with no junction.
-  nodes.filter(node => node.edges.length === 2).forEach(traceChainsFrom);
-  return chains;
+  edges.forEach(edge => {
+    if (!edge.chain) {
+      chains.push(traceChain(edge.from, edge, positions));
+    }
+  });
+  return {chains, positions};
 }

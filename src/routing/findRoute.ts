@@ -54,7 +54,7 @@ export function findRoute(
   return {
     distanceM,
     minutes: getWalkingMinutes(distanceM),
-    pathLine: [pathStart].concat(getPathPositions(path, snaps), pathEnd),
+    pathLine: [pathStart].concat(getPathPositions(graph, path, snaps), pathEnd),
     offPathLines,
   };
 }

@@ -1,44 +1,46 @@
 import type {LatLon} from '@/types/geo';
 
 import type {ChainEnd, Path} from './aStar';
+import {getOppositeEnd} from './chains';
 import type {SnapPair} from './snap';
-import type {Arc, Snap} from './types';
+import type {Snap, WalkGraph} from './types';
 
 /** The nodes from `snap` to one end of its chain, in that order. */
-function getPositionsToEnd({segment}: Snap, {side}: ChainEnd): LatLon[] {
-  const {positions} = segment.chain;
-  const splitIndex = segment.positionIndex + 1;
+function getPositionsToEnd(
+  positions: LatLon[],
+  {chain, positionIndex}: Snap,
+  {side}: ChainEnd,
+): LatLon[] {
   return side === 'first'
-    ? positions.slice(0, splitIndex).reverse()
-    : positions.slice(splitIndex);
-}
-
-function getPositionsBetween({startSnap, endSnap}: SnapPair): LatLon[] {
-  const {positions} = startSnap.segment.chain;
-  const startIndex = startSnap.segment.positionIndex + 1;
-  const endIndex = endSnap.segment.positionIndex + 1;
-  return startIndex <= endIndex
-    ? positions.slice(startIndex, endIndex)
-    : positions.slice(endIndex, startIndex).reverse();
-}
-
-/** Skips the arc's source, which already ends `line`. */
-function appendArc(line: LatLon[], {source, chain}: Arc): void {
-  const {positions} = chain;
-  const lastIndex = positions.length - 1;
-  const isForward = source === chain.first;
-  for (let step = 1; step <= lastIndex; step++) {
-    line.push(positions[isForward ? step : lastIndex - step]!);
-  }
+    ? positions.slice(chain.firstIndex, positionIndex).reverse()
+    : positions.slice(positionIndex, chain.lastIndex + 1);
 }
 
 /** The positions of the nodes that `path` passes between its two snaps. */
-export function getPathPositions({via}: Path, snaps: SnapPair): LatLon[] {
+export function getPathPositions(
+  {positions}: WalkGraph,
+  {via}: Path,
+  {startSnap, endSnap}: SnapPair,
+): LatLon[] {
   if (!via) {
-    return getPositionsBetween(snaps);
+    return startSnap.positionIndex <= endSnap.positionIndex
+      ? positions.slice(startSnap.positionIndex, endSnap.positionIndex)
+      : positions
+          .slice(endSnap.positionIndex, startSnap.positionIndex)
+          .reverse();
   }
-  const line = getPositionsToEnd(snaps.startSnap, via.exit);
-  via.arcs.forEach(arc => appendArc(line, arc));
-  const entryPositions = getPositionsToEnd(snaps.endSnap, via.entry).reverse();
-  return line.concat(entryPositions.slice(1));
+
+  const line = getPositionsToEnd(positions, startSnap, via.exit);
+  let node = via.exit.node;
+  via.chains.forEach(chain => {
+    const {first, firstIndex, lastIndex} = chain;
+    for (let step = 1; step <= lastIndex - firstIndex; step++) {
+      line.push(
+        positions[node === first ? firstIndex + step : lastIndex - step]!,
+      );
+    }
+    node = getOppositeEnd(chain, node);
+  });
+  const entryLine = getPositionsToEnd(positions, endSnap, via.entry).reverse();
+  return line.concat(entryLine.slice(1));
 }

@@ -1,5 +1,5 @@
-import {visitNearbySegments} from './segmentIndex';
-import type {PlanePoint, Segment, Snap, WalkGraph} from './types';
+import {visitNearbyEdges} from './edgeIndex';
+import type {Edge, PlanePoint, Snap, WalkGraph} from './types';
 
 const MAX_SNAP_DISTANCE_M = 100;
 /** Most ends are beside a path, so a small radius usually suffices. */
@@ -10,21 +10,17 @@ export interface SnapPair {
   endSnap: Snap;
 }
 
-function getComponentId(segment: Segment): number {
-  return segment.chain.first.componentId;
-}
-
 export function isConnected({startSnap, endSnap}: SnapPair): boolean {
-  return getComponentId(startSnap.segment) === getComponentId(endSnap.segment);
+  return startSnap.chain.first.componentId === endSnap.chain.first.componentId;
 }
 
-/** Returns null when `segment` is further than `radiusM` from `point`. */
-function snapToSegment(
+/** Returns null when `edge` is further than `radiusM` from `point`. */
+function snapToEdge(
   point: PlanePoint,
-  segment: Segment,
+  edge: Edge,
   radiusM: number,
 ): Snap | null {
-  const {from, to} = segment;
+  const {from, to} = edge;
   const deltaX = to.x - from.x;
   const deltaY = to.y - from.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
@@ -40,16 +36,23 @@ function snapToSegment(
   if (squaredDistance > radiusM * radiusM) {
     return null;
   }
-  const offsetM = segment.offsetM + fraction * segment.lengthM;
-  return {x, y, segment, offsetM, offPathM: Math.sqrt(squaredDistance)};
+  const offsetM = edge.offsetM + fraction * edge.lengthM;
+  return {
+    x,
+    y,
+    chain: edge.chain!,
+    positionIndex: edge.positionIndex,
+    offsetM,
+    offPathM: Math.sqrt(squaredDistance),
+  };
 }
 
 function findNearestSnap(graph: WalkGraph, point: PlanePoint): Snap | null {
   let nearest: Snap | null = null;
   for (const radiusM of SEARCH_RADII_M) {
-    visitNearbySegments(graph.segmentIndex, point, radiusM, segment => {
+    visitNearbyEdges(graph.edgeIndex, point, radiusM, edge => {
       nearest =
-        snapToSegment(point, segment, nearest?.offPathM ?? radiusM) ?? nearest;
+        snapToEdge(point, edge, nearest?.offPathM ?? radiusM) ?? nearest;
     });
     if (nearest) {
       break;
@@ -64,19 +67,14 @@ function findComponentSnaps(
   point: PlanePoint,
 ): Map<number, Snap> {
   const snaps = new Map<number, Snap>();
-  visitNearbySegments(
-    graph.segmentIndex,
-    point,
-    MAX_SNAP_DISTANCE_M,
-    segment => {
-      const componentId = getComponentId(segment);
-      const radiusM = snaps.get(componentId)?.offPathM ?? MAX_SNAP_DISTANCE_M;
-      const snap = snapToSegment(point, segment, radiusM);
-      if (snap) {
-        snaps.set(componentId, snap);
-      }
-    },
-  );
+  visitNearbyEdges(graph.edgeIndex, point, MAX_SNAP_DISTANCE_M, edge => {
+    const {componentId} = edge.chain!.first;
+    const radiusM = snaps.get(componentId)?.offPathM ?? MAX_SNAP_DISTANCE_M;
+    const snap = snapToEdge(point, edge, radiusM);
+    if (snap) {
+      snaps.set(componentId, snap);
+    }
+  });
   return snaps;
 }
 

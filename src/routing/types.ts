@@ -15,62 +15,53 @@ export interface PlanePoint {
 export interface GraphNode extends PlanePoint {
   position: LatLon;
   edges: Edge[];
-  /** The chains that leave this node. Empty unless it ends a chain. */
-  arcs: Arc[];
+  /** The chains that end at this node, loops excluded. */
+  chains: Chain[];
   /** Equal for chain ends that a path connects. */
   componentId: number;
 
   // A* state, valid while searchId is the current search's. A lookup table would be slower.
   searchId: number;
   costM: number;
-  previousArc: Arc | null;
+  previousChain: Chain | null;
   isSettled: boolean;
 }
 
+/** Once it is in a chain, an edge is directed from the chain's first node to its last. */
 export interface Edge {
   from: GraphNode;
   to: GraphNode;
   lengthM: number;
-  isMerged: boolean;
+  /** Null only while the graph is being built. */
+  chain: Chain | null;
+  /** The index of `to` in WalkGraph.positions. */
+  positionIndex: number;
+  /** The distance along the chain to `from`. */
+  offsetM: number;
 }
 
 /** Consecutive edges with no junction between them. The search crosses one in a single step. */
 export interface Chain {
   first: GraphNode;
   last: GraphNode;
-  positions: LatLon[];
   lengthM: number;
+  /** The indexes of `first` and `last` in WalkGraph.positions. */
+  firstIndex: number;
+  lastIndex: number;
 }
 
-/** A chain in one direction of travel. */
-export interface Arc {
-  source: GraphNode;
-  target: GraphNode;
-  chain: Chain;
-}
-
-/** An edge, directed along its chain. */
-export interface Segment {
-  from: GraphNode;
-  to: GraphNode;
-  lengthM: number;
-  chain: Chain;
-  /** The index of `from` in the chain's positions. */
-  positionIndex: number;
-  /** The distance along the chain to `from`. */
-  offsetM: number;
-}
-
-/** The point of a segment that is nearest to a route end. */
+/** The point of an edge that is nearest to a route end. */
 export interface Snap extends PlanePoint {
-  segment: Segment;
+  chain: Chain;
+  /** The index in WalkGraph.positions of the chain's next node after this point. */
+  positionIndex: number;
   /** The distance along the chain to this point. */
   offsetM: number;
   offPathM: number;
 }
 
-/** The segments that cross each grid cell, by cell key. */
-export type SegmentIndex = Map<number, Segment[]>;
+/** The edges that pass through each grid cell, by cell key. */
+export type EdgeIndex = Map<number, Edge[]>;
 
 export interface Projection {
   project(position: LatLon): PlanePoint;
@@ -79,7 +70,9 @@ export interface Projection {
 
 export interface WalkGraph {
   projection: Projection;
-  segmentIndex: SegmentIndex;
+  edgeIndex: EdgeIndex;
+  /** The node positions of every chain, concatenated. */
+  positions: LatLon[];
   /** Scales straight-line distance so that it never exceeds a chain's stated length. */
   heuristicScale: number;
   searchCount: number;

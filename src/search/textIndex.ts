@@ -68,21 +68,28 @@ export function searchTextIndex<Item>(
   const words = normalizedQuery.split(' ');
   const wordPrefixes = words.map(word => ` ${word}`);
   const namePrefix = ` ${normalizedQuery}`;
-  const getRank = (name: string) => {
-    if (name.startsWith(namePrefix)) {
-      return name === namePrefix ? 0 : 1;
-    }
-    if (!words.every(word => name.includes(word))) {
-      return 4;
-    }
-    return wordPrefixes.every(prefix => name.includes(prefix)) ? 2 : 3;
-  };
-
+  const nameTestsByRank: ((name: string) => boolean)[] = [
+    name => name === namePrefix,
+    name => name.startsWith(namePrefix),
+    name => wordPrefixes.every(prefix => name.includes(prefix)),
+    name => words.every(word => name.includes(word)),
+    () => true,
+  ];
   const entries = words.reduce(
     (remaining, word) => remaining.filter(({text}) => text.includes(word)),
     index,
   );
-  const itemsByRank: Item[][] = [[], [], [], [], []];
-  entries.forEach(({item, name}) => itemsByRank[getRank(name)]!.push(item));
-  return itemsByRank.flatMap(items => items.slice(0, limit)).slice(0, limit);
+
+  const items = new Set<Item>();
+  for (const testName of nameTestsByRank) {
+    for (const {item, name} of entries) {
+      if (items.size >= limit) {
+        break;
+      }
+      if (testName(name)) {
+        items.add(item);
+      }
+    }
+  }
+  return Array.from(items);
 }

@@ -2,7 +2,7 @@ import type {Square} from '@/types/geo';
 
 import {getBandIndex, ZONE_COUNTS, ZONE_SIZE} from './grid';
 
-export const AREA_CODE_ALPHABET = 'AEGJLMQRTUXYZ';
+const AREA_CODE_ALPHABET = 'AEGJLMQRTUXYZ';
 
 /** The 120 km cell that an area code names. A short address is unique within it. */
 export interface Zone {

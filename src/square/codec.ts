@@ -13,7 +13,7 @@ const BLOCK_WIDTH = 70;
 const BLOCK_HEIGHT = 57;
 const BLOCKS_PER_ROW = 9;
 export const BLOCK_COUNT = 99;
-export const WORD_COUNT = TILE_COUNT * TILE_COUNT;
+const WORD_COUNT = TILE_COUNT * TILE_COUNT;
 
 // Inverses modulo WORD_COUNT. They give adjacent squares unrelated second words.
 const OFFSET_MULTIPLIER = 2531;

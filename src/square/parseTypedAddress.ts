@@ -22,7 +22,8 @@ const TOKEN = /[a-z\u00c0-\u024f\u0300-\u036f]+|\d+|\?+/gi;
 const LEADING_PUNCTUATION = /^[\s!-/:-@[-`{-~·•\u2010-\u201f]+/;
 // No area code has the letter O, so it can only be a zero.
 const AREA_CODE = /^[a-z][ .]?[a-z][\s.-]*[\do] ?[\do] ?[\do](?![a-z\d])/i;
-const INCOMPLETE_AREA_CODE = /^(?:[a-z]|[a-z]{2}(?: ?0\d?)?)$/i;
+/** A letter or digit of most scripts, but no emoji. */
+const ALPHANUMERIC = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]/i;
 const NUMBER_LABEL = 'number';
 
 function tokenize(text: string): Token[] {
@@ -64,8 +65,10 @@ function readSuffix(text: string, startIndex: number) {
     return {areaCode: areaCode.replace(/O/g, '0'), placeName: null};
   }
   const placeName = suffix.replace(/^(?:in|near|at) |[()[\]]/gi, '').trim();
-  const isPlaceName = placeName !== '' && !INCOMPLETE_AREA_CODE.test(placeName);
-  return {areaCode: null, placeName: isPlaceName ? placeName : null};
+  return {
+    areaCode: null,
+    placeName: ALPHANUMERIC.test(placeName) ? placeName : null,
+  };
 }
 
 function readCompleteAddress(
