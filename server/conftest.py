@@ -1,3 +1,5 @@
+import socket
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -51,3 +53,33 @@ def socket_recorder(transactional_db, settings):
         "default": {"BACKEND": "realtime.tests.recording.RecordingChannelLayer"}
     }
     return get_channel_layer()
+
+
+@pytest.fixture
+def closed_port():
+    """A local port that refuses connections. It stays bound, so that nothing else takes it."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]
+
+
+@pytest.fixture
+def redis_outage(transactional_db, settings, closed_port):
+    redis_url = f"redis://127.0.0.1:{closed_port}"
+    settings.CACHES = {
+        **settings.CACHES,
+        "shared": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": redis_url},
+    }
+    settings.CHANNEL_LAYERS = {
+        "default": {
+            "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+            "CONFIG": {"hosts": [redis_url]},
+        }
+    }
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Stops the clock at 2027-06-01T12:00:00Z. `clock.shift()` advances it."""
+    time_machine.move_to(datetime(2027, 6, 1, 12, tzinfo=UTC), tick=False)
+    return time_machine

@@ -10,11 +10,12 @@ IN_PROCESS_URL = "memory://"
 ENVIRONMENT_DEFAULTS = {
     # A phone or an emulator reaches this computer under an address that is not known here.
     "ALLOWED_HOSTS": "*",
+    "BASEMAP_DEFAULT_VIEW": "60.1738,24.9455,15",
     "BASEMAP_PATH": str(PROJECT_DIR / "dev/sample-data/basemap.pmtiles"),
     "DATABASE_URL": "postgresql:///squarely",
     "EMAIL_FROM": "Squarely <hello@squarely.test>",
     "LOG_LEVEL": "WARNING",
-    "MEDIA_ROOT": str(PROJECT_DIR / "build/media"),
+    "MEDIA_ROOT": str(PROJECT_DIR / "dev/.data/squarely/media"),
     "PUBLIC_URL": "http://127.0.0.1:8000",
     "REDIS_URL": IN_PROCESS_URL,
     "SECRET_KEY": "development-only",

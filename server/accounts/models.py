@@ -90,7 +90,7 @@ class DeviceToken(models.Model):
         settings.KNOX_TOKEN_MODEL, primary_key=True, on_delete=models.CASCADE, related_name="+"
     )
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_tokens")
-    token = models.CharField(max_length=DEVICE_TOKEN_MAX_LENGTH)
+    token = models.CharField(max_length=DEVICE_TOKEN_MAX_LENGTH, db_index=True)
     platform = models.CharField(max_length=16, choices=DevicePlatform.choices)
     updated_at = models.DateTimeField(auto_now=True)
 

@@ -3,6 +3,8 @@ from typing import Any
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
+from starlette.responses import JSONResponse
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from common.errors import RequestTooLargeError
 
@@ -26,3 +28,26 @@ class BodyLimitMiddleware:
         if int(request.headers.get("Content-Length") or 0) > max_body_bytes:
             return build_too_large_error(max_body_bytes).to_response()
         return None
+
+
+class UploadLimitMiddleware:
+    """Stops reading at MAX_UPLOAD_BYTES. Django spools a whole body before its middleware runs."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        byte_count = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal byte_count
+            message = await receive()
+            byte_count += len(message.get("body", b""))
+            if byte_count > settings.MAX_UPLOAD_BYTES:
+                raise build_too_large_error(settings.MAX_UPLOAD_BYTES)
+            return message
+
+        try:
+            await self.app(scope, receive_within_limit, send)
+        except RequestTooLargeError as error:
+            await JSONResponse(error.to_dict(), error.status_code)(scope, receive, send)

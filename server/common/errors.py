@@ -26,6 +26,7 @@ class ErrorCode(StrEnum):
     MAP_KIND_CONFLICT = auto()
     ID_CONFLICT = auto()
     BUILD_IN_PROGRESS = auto()
+    EVENT_IS_PUBLISHED = auto()
     PLACE_DELETED = auto()
     MAP_DELETED = auto()
     INVITE_EXPIRED = auto()

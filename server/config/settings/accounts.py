@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import Any
 
 from config.settings.environment import env, require_variable
 
@@ -35,3 +36,26 @@ DEFAULT_FROM_EMAIL = require_variable("EMAIL_FROM")
 ACCOUNT_LOGIN_METHODS = {"email"}
 ACCOUNT_SIGNUP_FIELDS = ["email*"]
 ACCOUNT_USER_MODEL_USERNAME_FIELD = None
+
+
+def _build_social_app(provider: dict[str, str]) -> dict[str, Any]:
+    return {
+        "provider_id": provider["id"],
+        "name": provider["name"],
+        "client_id": provider["clientId"],
+        "settings": {"server_url": provider["issuer"].rstrip("/")},
+    }
+
+
+_apple_provider = {
+    "id": "apple",
+    "name": "Apple",
+    "issuer": "https://appleid.apple.com",
+    "clientId": env.str("APPLE_CLIENT_ID", default=""),
+}
+_oidc_providers = env.json("OIDC_PROVIDERS", default=[])
+
+SOCIALACCOUNT_PROVIDERS: dict[str, dict[str, Any]] = {
+    "apple": {"APPS": [_build_social_app(_apple_provider)] if _apple_provider["clientId"] else []},
+    "openid_connect": {"APPS": [_build_social_app(provider) for provider in _oidc_providers]},
+}

@@ -19,6 +19,7 @@ REST_FRAMEWORK = {
         "sign_in_code": "5000/hour",
         "sign_in": "10000/hour",
         "invites": "60/hour",
+        "links": "3000/minute",
         "pings": "12/minute",
         "reports": "20/hour",
         "search": "120/minute",
@@ -39,4 +40,8 @@ SPECTACULAR_SETTINGS = {
 }
 
 # Serializers of data that the app receives outside an HTTP response.
-OPENAPI_EXTRA_COMPONENTS: list[str] = []
+OPENAPI_EXTRA_COMPONENTS: list[str] = [
+    "config.socket_schema.SOCKET_MESSAGE",
+    "realtime.serializers.AuthenticateMessageSerializer",
+    "events.serializers.visitor.PackManifestSerializer",
+]

@@ -1,0 +1,29 @@
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import WebsocketDenier
+from django.conf import settings
+from django.urls import path, re_path
+from starlette.applications import Starlette
+from starlette.middleware.gzip import GZipMiddleware
+from starlette.routing import Mount
+from starlette.types import ASGIApp
+
+from common.body_limit import UploadLimitMiddleware
+from common.file_server import FileServer
+from realtime.consumers import UpdatesConsumer
+
+
+def create_router(django_application: ASGIApp) -> ProtocolTypeRouter:
+    http_application = Starlette(
+        routes=[
+            Mount("/static", GZipMiddleware(FileServer(settings.STATIC_ROOT), compresslevel=5)),
+            Mount("/media", FileServer(settings.MEDIA_ROOT)),
+            Mount("", UploadLimitMiddleware(django_application)),
+        ]
+    )
+    socket_application = URLRouter(
+        [
+            path("api/socket", UpdatesConsumer.as_asgi()),
+            re_path("", WebsocketDenier.as_asgi()),
+        ]
+    )
+    return ProtocolTypeRouter({"http": http_application, "websocket": socket_application})
