@@ -13,7 +13,6 @@ class Migration(migrations.Migration):
 
     dependencies = [
         ("auth", "0012_alter_user_first_name_max_length"),
-        ("knox", "0009_extend_authtoken_field"),
     ]
 
     operations = [
