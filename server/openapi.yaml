@@ -1792,6 +1792,108 @@ paths:
               schema:
                 $ref: '#/components/schemas/ApiError'
           description: The server failed. The request can be retried.
+  /api/pings:
+    get:
+      operationId: listPings
+      description: The map's active pings, newest first.
+      parameters:
+      - in: query
+        name: mapId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pings
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PingList'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. The request can be retried.
+    post:
+      operationId: sendPing
+      description: Replaces the sender's ping in the map. A retry responds with 200
+        and changes nothing.
+      tags:
+      - pings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPingRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ping'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ping'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. The request can be retried.
+  /api/pings/{ping_id}:
+    delete:
+      operationId: cancelPing
+      parameters:
+      - in: path
+        name: ping_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pings
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The request was refused.
+        5XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+          description: The server failed. The request can be retried.
   /api/places:
     post:
       operationId: createPlace
@@ -3151,6 +3253,39 @@ components:
       - joinedAt
       - role
       - userId
+    NewPingRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        mapId:
+          type: string
+          format: uuid
+        squareCode:
+          type: string
+          minLength: 1
+          pattern: ^[a-z]{2,16}\.[a-z]{2,16}\.[1-9][0-9]?\.[A-Z]{2}[0-9]{3}$
+        message:
+          type: string
+          default: ''
+          maxLength: 60
+        durationMinutes:
+          enum:
+          - 15
+          - 30
+          - 60
+          type: integer
+          x-spec-enum-id: c84b7da44c30b9d1
+        sentAt:
+          type: string
+          format: date-time
+          description: When the user tapped Send. Clamped to the last two minutes.
+      required:
+      - durationMinutes
+      - id
+      - mapId
+      - squareCode
     OperationResult:
       type: object
       properties:
@@ -3289,6 +3424,15 @@ components:
       - senderName
       - sentAt
       - squareCode
+    PingList:
+      type: object
+      properties:
+        pings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ping'
+      required:
+      - pings
     PingSentMessage:
       type: object
       properties:

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from pings import views
+
+urlpatterns = [
+    path("pings", views.PingListView.as_view()),
+    path("pings/<uuid:ping_id>", views.PingDetailView.as_view()),
+]
