@@ -1,9 +1,11 @@
-import FlatQueue from 'flatqueue';
-
+import {BucketQueue} from './BucketQueue';
 import {getOppositeEnd} from './chains';
 import {getPlaneDistanceM} from './projection';
 import type {SnapPair} from './snap';
 import type {Chain, GraphNode, Snap, WalkGraph} from './types';
+
+/** Wider buckets mean fewer heap operations, but more nodes that are expanded twice. */
+const BUCKET_WIDTH_M = 12;
 
 /** The walk between a snap and one end of its chain. */
 export interface ChainEnd {
@@ -43,69 +45,72 @@ function tracePath(exits: ChainEnd[], entry: ChainEnd): Path {
   };
 }
 
-/** The shortest path between two snaps, which must be connected. */
-export function findShortestPath(
-  graph: WalkGraph,
-  {startSnap, endSnap}: SnapPair,
-): Path {
+function getPathAlongChain({startSnap, endSnap}: SnapPair): Path {
+  const lengthM =
+    startSnap.chain === endSnap.chain
+      ? Math.abs(endSnap.offsetM - startSnap.offsetM)
+      : Infinity;
+  return {lengthM, via: null};
+}
+
+/**
+ * The shortest path between two snaps, which must be connected. The queue's order is approximate,
+ * but the result is exact: a node is reopened when its cost falls, and the search ends only when
+ * no queued node can improve on the best path.
+ */
+export function findShortestPath(graph: WalkGraph, snaps: SnapPair): Path {
+  const {startSnap, endSnap} = snaps;
   const {heuristicScale} = graph;
   const searchId = ++graph.searchCount;
-  const queue = new FlatQueue<GraphNode>();
-  const enqueueNode = (node: GraphNode, costM: number, chain: Chain | null) => {
+  const queue = new BucketQueue<GraphNode>(BUCKET_WIDTH_M);
+  const exits = getChainEnds(startSnap);
+  const [nearEntry, farEntry] = getChainEnds(endSnap);
+  let best = getPathAlongChain(snaps);
+
+  function openNode(node: GraphNode, costM: number, chain: Chain | null) {
     node.searchId = searchId;
     node.costM = costM;
     node.previousChain = chain;
-    node.isSettled = false;
+    node.isOpen = true;
     queue.push(node, costM + heuristicScale * getPlaneDistanceM(node, endSnap));
-  };
+  }
 
-  const exits = getChainEnds(startSnap);
-  const [nearEntry, farEntry] = getChainEnds(endSnap);
+  function expandNode(node: GraphNode) {
+    if (!node.isOpen) {
+      return;
+    }
+    node.isOpen = false;
+    const entry = node === nearEntry.node ? nearEntry : farEntry;
+    if (node === entry.node && node.costM + entry.lengthM < best.lengthM) {
+      best = tracePath(exits, entry);
+    }
+    const {edges} = node;
+    for (let index = edges.length - 1; index >= 0; index--) {
+      const chain = edges[index]!.chain!;
+      const target = chain.first === node ? chain.last : chain.first;
+      const costM = node.costM + chain.lengthM;
+      if (target.searchId !== searchId || costM < target.costM) {
+        openNode(target, costM, chain);
+      }
+    }
+  }
+
   for (const {node, lengthM} of exits) {
     if (node.searchId !== searchId) {
-      enqueueNode(node, lengthM, null);
+      openNode(node, lengthM, null);
     }
   }
   // heuristicScale bounds whole chains, so it can overestimate the part of one up to the snap.
-  const getOverestimateM = ({node, lengthM}: ChainEnd) =>
-    heuristicScale * getPlaneDistanceM(node, endSnap) - lengthM;
   const marginM = Math.max(
-    getOverestimateM(nearEntry),
-    getOverestimateM(farEntry),
+    ...[nearEntry, farEntry].map(
+      ({node, lengthM}) =>
+        heuristicScale * getPlaneDistanceM(node, endSnap) - lengthM,
+    ),
   );
-
-  const isSameChain = startSnap.chain === endSnap.chain;
-  let best: Path = {
-    lengthM: isSameChain
-      ? Math.abs(endSnap.offsetM - startSnap.offsetM)
-      : Infinity,
-    via: null,
-  };
-  while (queue.length > 0 && queue.peekValue()! < best.lengthM + marginM) {
-    const node = queue.pop()!;
-    if (node.isSettled) {
-      continue;
-    }
-    node.isSettled = true;
-    if (node === nearEntry.node || node === farEntry.node) {
-      const entry = node === nearEntry.node ? nearEntry : farEntry;
-      if (node.costM + entry.lengthM < best.lengthM) {
-        best = tracePath(exits, entry);
-      }
-    }
-    const {chains} = node;
-    for (
-      let index = 0, chainCount = chains.length;
-      index < chainCount;
-      index++
-    ) {
-      const chain = chains[index]!;
-      const target = getOppositeEnd(chain, node);
-      const costM = node.costM + chain.lengthM;
-      if (target.searchId !== searchId || costM < target.costM) {
-        enqueueNode(target, costM, chain);
-      }
-    }
+  let bucket = queue.popBucket();
+  while (bucket && bucket.minPriority < best.lengthM + marginM) {
+    bucket.items.forEach(expandNode);
+    bucket = queue.popBucket();
   }
   return best;
 }

@@ -20,13 +20,12 @@ function createNode(position: LatLon, projection: Projection): GraphNode {
   return {
     x,
     y,
+    edges: [],
     searchId: 0,
     costM: 0,
-    isSettled: false,
+    isOpen: false,
     previousChain: null,
-    chains: [],
     position,
-    edges: [],
     componentId: NO_COMPONENT,
   };
 }
@@ -72,8 +71,8 @@ function labelComponent(root: GraphNode, componentId: number): void {
   root.componentId = componentId;
   const stack = [root];
   for (let node = stack.pop(); node; node = stack.pop()) {
-    for (let index = 0; index < node.chains.length; index++) {
-      const target = getOppositeEnd(node.chains[index]!, node);
+    for (let index = 0; index < node.edges.length; index++) {
+      const target = getOppositeEnd(node.edges[index]!.chain!, node);
       if (target.componentId === NO_COMPONENT) {
         target.componentId = componentId;
         stack.push(target);
@@ -82,14 +81,7 @@ function labelComponent(root: GraphNode, componentId: number): void {
   }
 }
 
-function connectChains(chains: Chain[]): void {
-  chains.forEach(chain => {
-    const {first, last} = chain;
-    if (first !== last) {
-      first.chains.push(chain);
-      last.chains.push(chain);
-    }
-  });
+function labelComponents(chains: Chain[]): void {
   chains.forEach(({first}, index) => {
     if (first.componentId === NO_COMPONENT) {
       labelComponent(first, index);
@@ -112,7 +104,7 @@ export function buildWalkGraph(data: WalkGraphData): WalkGraph {
   const nodesById = createNodesById(data, projection);
   const edges = createEdges(data, nodesById);
   const {chains, positions} = buildChains(edges);
-  connectChains(chains);
+  labelComponents(chains);
   return {
     projection,
     edgeIndex: buildEdgeIndex(edges),

@@ -3,7 +3,7 @@ import type {Edge, EdgeIndex, PlanePoint} from './types';
 
 const CELL_SIZE_M = 32;
 /** An edge is indexed at the midpoint of each piece of at most this length. */
-const MAX_PIECE_LENGTH_M = 24;
+const MAX_PIECE_LENGTH_M = CELL_SIZE_M;
 /** More cells than a meridian has, which makes each key unique. */
 const KEYS_PER_COLUMN = 2 ** 21;
 

@@ -15,8 +15,6 @@ export interface PlanePoint {
 export interface GraphNode extends PlanePoint {
   position: LatLon;
   edges: Edge[];
-  /** The chains that end at this node, loops excluded. */
-  chains: Chain[];
   /** Equal for chain ends that a path connects. */
   componentId: number;
 
@@ -24,7 +22,7 @@ export interface GraphNode extends PlanePoint {
   searchId: number;
   costM: number;
   previousChain: Chain | null;
-  isSettled: boolean;
+  isOpen: boolean;
 }
 
 /** Once it is in a chain, an edge is directed from the chain's first node to its last. */

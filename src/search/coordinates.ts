@@ -18,22 +18,25 @@ const LONGITUDE_LABEL = new RegExp(
   `\\b(?:lng|lon|long|longitude)[ "':=.]*(${ANGLE}(?: ?[EW]\\b)?)`,
   'i',
 );
+/** Not when another word follows: in `60.1738, 24.9455 west gate`, `west` is no hemisphere. */
+const HEMISPHERE_WORD =
+  /(?<![a-z]'?)(?:north|south|east|west|[nsew])(?!\W*[a-z])/gi;
 const WKT_POINT = /\bPOINT ?\( ?([\d.-]+) ([\d.-]+) ?\)/i;
 
 function getSuffixedPair(angle: string): string {
   return `(${angle}(?: ?[NSEW])?)${SEPARATOR}(${angle}(?: ?[NSEW])?)`;
 }
 
-function getPrefixedPair(angle: string): string {
-  return `([NSEW][ :]*${angle})${SEPARATOR}((?:[NSEW][ :]*)?${angle})`;
-}
-
 /** Each captures two coordinates with their hemisphere letters. The first that matches applies. */
 const PAIR_PATTERNS = [
   new RegExp(`^${getSuffixedPair(ANGLE)}$`, 'i'),
-  new RegExp(`^${getPrefixedPair(ANGLE)}$`, 'i'),
+  new RegExp(
+    `^([NSEW][ :]*${ANGLE})${SEPARATOR}((?:[NSEW][ :]*)?${ANGLE})$`,
+    'i',
+  ),
   ...[
-    getPrefixedPair(DISTINCT_ANGLE),
+    // Both letters are required here: in `Gate S 60.1738, 24.9455`, `S` is no hemisphere.
+    `([NS] ?${DISTINCT_ANGLE})${SEPARATOR}([EW] ?${DISTINCT_ANGLE})`,
     `(${ANGLE} ?[NS])${SEPARATOR}(${ANGLE} ?[EW])`,
     getSuffixedPair(DISTINCT_ANGLE),
   ].map(pair => new RegExp(`(?<![\\w.'°+-])${pair}(?![\\w°]|\\.\\d)`)),
@@ -62,13 +65,8 @@ function normalizeLayout(text: string): string {
   if (lat && lon) {
     return `${lat}, ${lon}`;
   }
-  // Only as a pair: in `60.1738, 24.9455 west gate`, `west` is not a hemisphere.
   return text
-    .replace(
-      /\b(north|south)\b([^a-z]+)\b(east|west)\b/i,
-      (_, latWord: string, between: string, lonWord: string) =>
-        (latWord.charAt(0) + between + lonWord.charAt(0)).toUpperCase(),
-    )
+    .replace(HEMISPHERE_WORD, word => word.charAt(0).toUpperCase())
     .replace(/^[ ([{<"']+|[ )\]}>.,;/]{1,4}$/g, '');
 }
 

@@ -112,6 +112,13 @@ test('resolves a shared message to its one address', () => {
   ]);
 });
 
+test('resolves a share link inside a redirect link', () => {
+  const url =
+    'https://mail.example/?url=https%3A%2F%2Fmaps.example%2Fs%2Friver.lantern.27.XU093';
+
+  expect(resolveQuery(url).matches).toMatchObject([{kind: 'exact'}]);
+});
+
 test('accepts a map center that was panned past the antimeridian', () => {
   const {matches} = resolveLocationQuery('river lantern 27', {
     lat: -16.8,

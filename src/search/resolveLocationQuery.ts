@@ -1,4 +1,5 @@
 import {getDistanceM, isValidPosition, wrapLongitude} from '@/geo';
+import {decodeLinkText} from '@/links';
 import {
   type AddressContext,
   type AddressMatch,
@@ -88,7 +89,7 @@ export function resolveLocationQuery(
   const {links, remainingText} = extractMapLinks(text);
   const coordinates = parseCoordinates(remainingText);
   const results = [
-    resolveTypedAddress(text, center, context),
+    resolveTypedAddress(decodeLinkText(text), center, context),
     ...links.map(link => resolveMapLink(link, center)),
     coordinates && resolvePosition(coordinates, 'coordinates', center),
   ].filter(result => result !== null);

@@ -20,8 +20,9 @@ interface Token {
 // Accented letters count as letters, since autocorrect turns `cafe` into `café`.
 const TOKEN = /[a-z\u00c0-\u024f\u0300-\u036f]+|\d+|\?+/gi;
 const LEADING_PUNCTUATION = /^[\s!-/:-@[-`{-~·•\u2010-\u201f]+/;
-// No area code has the letter O, so it can only be a zero.
-const AREA_CODE = /^[a-z][ .]?[a-z][\s.-]*[\do] ?[\do] ?[\do](?![a-z\d])/i;
+// No area code has the letter O, so it can only be a zero. `at 100` starts a place name.
+const AREA_CODE =
+  /^(?!(?:at|in) [1-9])[a-z][ .]?[a-z][\s.-]*[\do] ?[\do] ?[\do](?![a-z\d])/i;
 /** A letter or digit of most scripts, but no emoji. */
 const ALPHANUMERIC = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]/i;
 const NUMBER_LABEL = 'number';
@@ -115,17 +116,26 @@ export function countKnownWords({firstWord, secondWord}: TypedAddress): number {
 
 /**
  * Returns every reading of `input`. A full address can be anywhere in it, as in a link or a
- * message. A short address must start it, and a partial address must be all of it.
+ * message, and so can a short address written with `·`. Any other address must start it.
  */
 export function parseTypedAddresses(input: string): TypedAddress[] {
   const text = normalizePastedText(input);
   const tokens = tokenize(text);
 
-  const fullAddresses = tokens
-    .flatMap((_, index) => readCompleteAddress(text, tokens, index) ?? [])
-    .filter(address => address.areaCode && countKnownWords(address) > 0);
+  const candidates = tokens.flatMap(
+    (_, index) => readCompleteAddress(text, tokens, index) ?? [],
+  );
+  const fullAddresses = candidates.filter(
+    address => address.areaCode && countKnownWords(address) > 0,
+  );
   if (fullAddresses.length > 0) {
     return fullAddresses;
+  }
+  const shortAddress = candidates.find(
+    address => countKnownWords(address) === 2,
+  );
+  if (shortAddress && text.includes('·')) {
+    return [shortAddress];
   }
   const leadingAddress = readCompleteAddress(text, tokens, 0);
   return leadingAddress

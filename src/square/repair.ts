@@ -55,19 +55,24 @@ export function findNearbyRepairs(
   ];
 }
 
-/** The addresses that result from replacing each unknown word with a similar known word. */
+/**
+ * Replaces each unknown word with similar known words, within MAX_EDIT_COUNT in total.
+ * With more edits, ordinary text such as `first aid 1` would resemble an address.
+ */
 export function findRespellings(address: ShortAddress): Respelling[] {
   const findCandidates = (word: string) =>
     findSimilarWords(word).slice(0, MAX_SIMILAR_WORD_COUNT);
   const secondCandidates = findCandidates(address.secondWord);
-  return findCandidates(address.firstWord).flatMap(first =>
-    secondCandidates.map(second => ({
-      indexes: {
-        firstWordIndex: first.wordIndex,
-        secondWordIndex: second.wordIndex,
-        blockNumber: address.blockNumber,
-      },
-      editCount: first.editCount + second.editCount,
-    })),
-  );
+  return findCandidates(address.firstWord)
+    .flatMap(first =>
+      secondCandidates.map(second => ({
+        indexes: {
+          firstWordIndex: first.wordIndex,
+          secondWordIndex: second.wordIndex,
+          blockNumber: address.blockNumber,
+        },
+        editCount: first.editCount + second.editCount,
+      })),
+    )
+    .filter(({editCount}) => editCount <= MAX_EDIT_COUNT);
 }

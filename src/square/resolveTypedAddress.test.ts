@@ -37,6 +37,7 @@ describe('a short address', () => {
     'river lantern two seven',
     'river lantern number 27',
     'river lantern #27?',
+    'Meet at river · lantern · 27',
     'river lantern 27 👍',
   ])('%j names the square alone', text => {
     expect(resolveTypedAddress(text, NEARBY).matches).toEqual([
@@ -143,6 +144,7 @@ describe('a trailing place name', () => {
     ['river lantern twenty-seven, near Töölö', 'Töölö'],
     ['river lantern 27 (LS2 9JT)', 'LS2 9JT'],
     ['river lantern 27 LE11 3TU', 'LE11 3TU'],
+    ['river lantern 27 at 100 High St', '100 High St'],
     ['river lantern 27 東京', '東京'],
   ])('of %j is %j', (text, expected) => {
     expect(resolveTypedAddress(text, AUCKLAND).placeName).toBe(expected);
@@ -229,6 +231,7 @@ test.each([
   "king's (road",
   'Mannerheimintie 27',
   'river street 27',
+  'riverqq lanternqq 27',
 ])('%j is not an address', text => {
   expect(resolveTypedAddress(text, NEARBY)).toBeNull();
 });
