@@ -28,7 +28,6 @@ function buildBundle(platform: string, bundlePath: string): void {
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
-      `--sourcemap-sources-root=${process.cwd()}`,
       `--assets-dest=${path.dirname(bundlePath)}`,
     ],
     {stdio: 'inherit'},
@@ -44,9 +43,10 @@ function compileBundle(bundlePath: string, bytecodePath: string): void {
 }
 
 function checkSources(sourceMapPath: string): void {
-  const {sources}: {sources: string[]} = JSON.parse(
+  const sourceMap: {sources: string[]} = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
+  const sources = sourceMap.sources.map(source => path.relative('.', source));
   // Paths in any other form would match none of the patterns.
   if (!sources.includes('src/App.tsx')) {
     throw new Error(`${sourceMapPath} does not list src/App.tsx`);
