@@ -1,3 +1,5 @@
+from collections.abc import Awaitable, Callable
+
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
 from django.conf import settings
@@ -5,14 +7,13 @@ from django.urls import path, re_path
 from starlette.applications import Starlette
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.routing import Mount
-from starlette.types import ASGIApp
 
 from common.body_limit import UploadLimitMiddleware
 from common.file_server import FileServer
 from realtime.consumers import UpdatesConsumer
 
 
-def create_router(django_application: ASGIApp) -> ProtocolTypeRouter:
+def create_router(django_application: Callable[..., Awaitable[None]]) -> ProtocolTypeRouter:
     http_application = Starlette(
         routes=[
             Mount("/static", GZipMiddleware(FileServer(settings.STATIC_ROOT), compresslevel=5)),
