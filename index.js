@@ -2,6 +2,8 @@
 import 'react-native-get-random-values';
 import 'react-native-url-polyfill/auto';
 
+import './global.css';
+
 import {AppRegistry} from 'react-native';
 
 import {createNativeServices} from '@/native/createNativeServices';

@@ -1,5 +1,5 @@
 // Builds both release bundles, compiles them to Hermes bytecode, and fails if
-// either contains development or test code.
+// either contains development or test code, or lacks the app's styles.
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
@@ -61,6 +61,13 @@ function checkSources(sourceMapPath: string): void {
   }
 }
 
+/** Without its stylesheet a bundle still builds, and renders unstyled. */
+function checkStyles(bundlePath: string): void {
+  if (!readFileSync(bundlePath, 'utf8').includes('--color-surface')) {
+    throw new Error(`${bundlePath} lacks the styles compiled from global.css`);
+  }
+}
+
 // One at a time: loading the Metro config empties NativeWind's shared cache.
 for (const platform of ['android', 'ios']) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, platform, 'index.bundle');
@@ -68,6 +75,7 @@ for (const platform of ['android', 'ios']) {
   mkdirSync(path.dirname(bundlePath), {recursive: true});
   buildBundle(platform, bundlePath);
   checkSources(`${bundlePath}.map`);
+  checkStyles(bundlePath);
   compileBundle(bundlePath, bytecodePath);
   const sizeMb = statSync(bytecodePath).size / 1_000_000;
   console.log(`${platform}: ${sizeMb.toFixed(1)} MB of Hermes bytecode`);
