@@ -1,21 +1,18 @@
 import type {ApiClient} from './client';
-import type {Account, Credentials, SocialProvider} from './types';
+import type {Account, Credentials, Schemas, SocialProvider} from './types';
 
-export interface MapTransfer {
-  mapId: string;
-  newOwnerId: string;
-}
+export type MapTransfer = Schemas['MapTransferRequest'];
 
 export async function requestSignInCode(
   client: ApiClient,
-  body: {email: string},
-): Promise<{resendAfterSeconds: number}> {
+  body: Schemas['SignInCodeRequest'],
+): Promise<Schemas['SignInCodeSent']> {
   return (await client.post('/auth/code', body)).data;
 }
 
 export async function verifySignInCode(
   client: ApiClient,
-  body: {email: string; code: string},
+  body: Schemas['CodeVerificationRequest'],
 ): Promise<Credentials> {
   return (await client.post('/auth/verify', body)).data;
 }
@@ -28,7 +25,7 @@ export async function fetchSocialProviders(
 
 export async function verifySocialToken(
   client: ApiClient,
-  body: {providerId: string; idToken: string; nonce: string},
+  body: Schemas['SocialSignInRequest'],
 ): Promise<Credentials> {
   return (await client.post('/auth/social', body)).data;
 }
@@ -43,21 +40,21 @@ export async function fetchAccount(client: ApiClient): Promise<Account> {
 
 export async function updateAccount(
   client: ApiClient,
-  body: {displayName: string},
+  body: Schemas['AccountUpdateRequest'],
 ): Promise<Account> {
   return (await client.patch('/account', body)).data;
 }
 
 export async function deleteAccount(
   client: ApiClient,
-  body: {transfers: MapTransfer[]},
+  body: Schemas['AccountDeleteRequest'],
 ): Promise<void> {
   await client.delete('/account', {data: body});
 }
 
 export async function registerDeviceToken(
   client: ApiClient,
-  body: {token: string; platform: string},
+  body: Schemas['DeviceTokenRequest'],
 ): Promise<void> {
   await client.put('/device-token', body);
 }

@@ -1,6 +1,7 @@
 import type {LatLon} from '@/types/geo';
 
 import type {ApiClient} from './client';
+import type {operations} from './generated/schema';
 import type {Basemap, ReverseResult, SearchResult} from './types';
 
 export async function fetchBasemap(client: ApiClient): Promise<Basemap> {
@@ -9,7 +10,7 @@ export async function fetchBasemap(client: ApiClient): Promise<Basemap> {
 
 export async function fetchSearchResults(
   client: ApiClient,
-  params: LatLon & {q: string},
+  params: operations['searchGazetteer']['parameters']['query'],
   signal?: AbortSignal,
 ): Promise<SearchResult[]> {
   return (await client.get('/search', {params, signal})).data.results;

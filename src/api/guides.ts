@@ -1,17 +1,14 @@
 import type {ApiClient} from './client';
-import type {Guide, GuideSummary, PlaceMap} from './types';
+import type {operations} from './generated/schema';
+import type {Guide, PlaceMap, Schemas} from './types';
 
-export interface GuidePage {
-  guides: GuideSummary[];
-  nextPage: number | null;
-}
-
-export type ReportReason = 'spam' | 'offensive' | 'privacy' | 'other';
+export type GuidePage = Schemas['GuidePage'];
+export type ReportReason = Schemas['ReportReason'];
 
 export async function publishGuide(
   client: ApiClient,
   mapId: string,
-  body: {placeIds: string[]; introduction: string; listed: boolean},
+  body: Schemas['GuidePublishRequest'],
 ): Promise<PlaceMap> {
   return (await client.post(`/maps/${mapId}/publish`, body)).data;
 }
@@ -25,7 +22,7 @@ export async function unpublishGuide(
 
 export async function fetchGuides(
   client: ApiClient,
-  params: {lat?: number; lon?: number; q?: string; page?: number},
+  params: operations['listGuides']['parameters']['query'],
   signal?: AbortSignal,
 ): Promise<GuidePage> {
   return (await client.get('/guides', {params, signal})).data;
@@ -41,7 +38,7 @@ export async function fetchGuide(
 export async function reportGuide(
   client: ApiClient,
   slug: string,
-  body: {reason: ReportReason; details?: string},
+  body: Schemas['GuideReportRequest'],
 ): Promise<void> {
   await client.post(`/guides/${encodeURIComponent(slug)}/reports`, body);
 }

@@ -1,10 +1,8 @@
 import type {ApiClient} from './client';
-import type {MapContent, PlaceMap} from './types';
+import type {MapContent, PlaceMap, Schemas} from './types';
 
-export type NewMap = Pick<PlaceMap, 'id' | 'title' | 'colour'> &
-  Partial<Pick<PlaceMap, 'isDefault' | 'updatedAt'>>;
-export type MapChanges = Pick<PlaceMap, 'updatedAt'> &
-  Partial<Pick<PlaceMap, 'title' | 'colour'>>;
+export type NewMap = Schemas['MapCreateRequest'];
+export type MapChanges = Schemas['MapUpdateRequest'];
 
 export async function fetchMaps(client: ApiClient): Promise<PlaceMap[]> {
   return (await client.get('/maps')).data.maps;
@@ -44,7 +42,7 @@ export async function reorderMaps(
 export async function deleteMap(
   client: ApiClient,
   mapId: string,
-  body: {knownPlaceIds?: string[]} = {},
+  body: Schemas['MapDeleteRequest'] = {},
 ): Promise<void> {
   await client.delete(`/maps/${mapId}`, {data: body});
 }

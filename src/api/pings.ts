@@ -1,12 +1,8 @@
 import type {ApiClient} from './client';
-import type {Ping} from './types';
+import type {Ping, Schemas} from './types';
 
-export type PingDuration = 15 | 30 | 60;
-export type NewPing = Pick<Ping, 'id' | 'mapId' | 'squareCode'> & {
-  message?: string;
-  durationMinutes: PingDuration;
-  sentAt?: string;
-};
+export type NewPing = Schemas['NewPingRequest'];
+export type PingDuration = NewPing['durationMinutes'];
 
 export async function sendPing(
   client: ApiClient,

@@ -1,6 +1,7 @@
 export type {MapDraft, MapEditor} from './edits/MapEditor';
 export type {PlaceDraft, PlaceUpdate} from './edits/placeDraft';
 export type {PlaceEditor} from './edits/PlaceEditor';
+export {getSharedVisibility} from './edits/rules';
 export type {SyncNotice} from './engine/context';
 export type {SyncEngine, SyncStatus} from './engine/SyncEngine';
 export type {SocketConnection} from './LiveSocket';

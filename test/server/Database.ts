@@ -4,7 +4,10 @@ import type {Account, Invite, Member, Ping, Place, PlaceMap} from '@/api/types';
 
 import {HttpError} from './http';
 
-export type StoredMap = Omit<PlaceMap, 'role' | 'sortIndex' | 'placeCount' | 'memberCount' | 'revision'>;
+export type StoredMap = Omit<
+  PlaceMap,
+  'role' | 'sortIndex' | 'placeCount' | 'memberCount' | 'revision'
+>;
 export type StoredInvite = Invite & {mapId: string; isRevoked: boolean};
 
 export const generateToken = () => randomBytes(16).toString('base64url');
@@ -34,7 +37,9 @@ export class Database {
   }
 
   getMapIds(userId: string): string[] {
-    return this.memberships.filter(membership => membership.userId === userId).map(membership => membership.mapId);
+    return this.memberships
+      .filter(membership => membership.userId === userId)
+      .map(membership => membership.mapId);
   }
 
   getMembers(mapId: string): Member[] {
@@ -53,12 +58,16 @@ export class Database {
   }
 
   getVisiblePlaces(mapId: string, userId: string): Place[] {
-    return this.getPlaces(mapId).filter(place => place.ownerId === userId || place.visibility !== 'private');
+    return this.getPlaces(mapId).filter(
+      place => place.ownerId === userId || place.visibility !== 'private',
+    );
   }
 
   /** Includes expired pings. */
   getPings(mapId: string): Ping[] {
-    return [...this.pings.values()].filter(ping => ping.mapId === mapId && !ping.cancelled);
+    return [...this.pings.values()].filter(
+      ping => ping.mapId === mapId && !ping.cancelled,
+    );
   }
 
   requireMap(mapId: string, userId: string): StoredMap {
@@ -81,7 +90,12 @@ export class Database {
   describeMap(map: StoredMap, userId = map.ownerId): PlaceMap {
     const places = this.getVisiblePlaces(map.id, userId);
     const members = this.getMembers(map.id);
-    const visibleState = JSON.stringify([map, places, members, this.getPings(map.id)]);
+    const visibleState = JSON.stringify([
+      map,
+      places,
+      members,
+      this.getPings(map.id),
+    ]);
     return {
       ...map,
       role: map.ownerId === userId ? 'owner' : 'member',
@@ -93,6 +107,8 @@ export class Database {
   }
 
   describeMaps(userId: string): PlaceMap[] {
-    return this.getMapIds(userId).map(mapId => this.describeMap(this.requireMap(mapId, userId), userId));
+    return this.getMapIds(userId).map(mapId =>
+      this.describeMap(this.requireMap(mapId, userId), userId),
+    );
   }
 }

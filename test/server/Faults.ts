@@ -3,7 +3,9 @@ import type {ServerErrorCode} from '@/api/types';
 import {HttpError, type RouteResponse} from './http';
 
 /** Wraps the handling of one request. Undefined stands for a lost reply. */
-type Fault = (handleRequest: () => RouteResponse) => Promise<RouteResponse | undefined>;
+type Fault = (
+  handleRequest: () => RouteResponse,
+) => Promise<RouteResponse | undefined>;
 
 export interface HeldReply {
   /** Resolves once the server has handled the request. */
@@ -13,7 +15,9 @@ export interface HeldReply {
 
 function createDeferred() {
   let resolve = () => {};
-  const promise = new Promise<void>(resolvePromise => (resolve = resolvePromise));
+  const promise = new Promise<void>(
+    resolvePromise => (resolve = resolvePromise),
+  );
   return {promise, resolve};
 }
 
@@ -22,8 +26,17 @@ export class Faults {
   private readonly faultsByRoute = new Map<string, Fault[]>();
 
   /** Answers with an error instead of handling the request. */
-  failNext(route: string, status: number, code: ServerErrorCode, headers?: Record<string, string>): void {
-    this.replaceNextReply(route, {status, body: new HttpError(status, code).body, headers});
+  failNext(
+    route: string,
+    status: number,
+    code: ServerErrorCode,
+    headers?: Record<string, string>,
+  ): void {
+    this.replaceNextReply(route, {
+      status,
+      body: new HttpError(status, code).body,
+      headers,
+    });
   }
 
   replaceNextReply(route: string, response: RouteResponse): void {
@@ -54,6 +67,9 @@ export class Faults {
   }
 
   private add(route: string, fault: Fault): void {
-    this.faultsByRoute.set(route, [...(this.faultsByRoute.get(route) ?? []), fault]);
+    this.faultsByRoute.set(route, [
+      ...(this.faultsByRoute.get(route) ?? []),
+      fault,
+    ]);
   }
 }

@@ -16,9 +16,13 @@ import {inviteRoutes} from './routes/invites';
 import {mapRoutes} from './routes/maps';
 import {pingRoutes} from './routes/pings';
 import {placeRoutes} from './routes/places';
-import {insertInvite, insertMap, insertMembership, insertSession, insertUser} from './writes';
-
-
+import {
+  insertInvite,
+  insertMap,
+  insertMembership,
+  insertSession,
+  insertUser,
+} from './writes';
 
 /** The backend's routes, without timers or I/O. The contract suite keeps it faithful. */
 export class InMemoryServer {
@@ -28,19 +32,35 @@ export class InMemoryServer {
   /** Every request that reached the server, oldest first. */
   requests: RecordedRequest[] = [];
 
-  private routes: Routes = {...accountRoutes, ...mapRoutes, ...placeRoutes, ...guideRoutes, ...inviteRoutes, ...pingRoutes, ...geodataRoutes};
+  private routes: Routes = {
+    ...accountRoutes,
+    ...mapRoutes,
+    ...placeRoutes,
+    ...guideRoutes,
+    ...inviteRoutes,
+    ...pingRoutes,
+    ...geodataRoutes,
+  };
   private readonly sockets: InMemorySocket[] = [];
   private isReachable = true;
 
   adapter: AxiosAdapter = async config => {
-    const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    const networkError = new AxiosError(
+      'Network Error',
+      AxiosError.ERR_NETWORK,
+      config,
+    );
     if (!this.isReachable) {
       throw networkError;
     }
     const request = parseRequest(config, this.routes);
     this.requests.push(request);
     const handleRequest = () => {
-      const {status, body, headers} = dispatchRequest(request, this.routes, this.database);
+      const {status, body, headers} = dispatchRequest(
+        request,
+        this.routes,
+        this.database,
+      );
       if (config.method !== 'get') {
         this.signalChanges();
       }
@@ -51,9 +71,21 @@ export class InMemoryServer {
     if (!reply) {
       throw networkError;
     }
-    const response = {status: reply.status, statusText: '', data: reply.body, headers: reply.headers ?? {}, config};
+    const response = {
+      status: reply.status,
+      statusText: '',
+      data: reply.body,
+      headers: reply.headers ?? {},
+      config,
+    };
     if (response.status >= 400) {
-      throw new AxiosError(`Status ${response.status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+      throw new AxiosError(
+        `Status ${response.status}`,
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        null,
+        response,
+      );
     }
     return response;
   };
@@ -101,7 +133,11 @@ export class InMemoryServer {
   /** A client with its own session, for acting as another person or device. */
   createClient(user: Account): ApiClient {
     const {token} = this.createCredentials(user);
-    return createApiClient({serverUrl: this.serverUrl, adapter: this.adapter, getToken: () => token});
+    return createApiClient({
+      serverUrl: this.serverUrl,
+      adapter: this.adapter,
+      getToken: () => token,
+    });
   }
 
   addUser(fields: Partial<Account> = {}): Account {
@@ -133,7 +169,12 @@ export class InMemoryServer {
   }
 
   addPing(map: StoredMap, sender: Account, fields: Partial<Ping> = {}): Ping {
-    const ping = buildPing({mapId: map.id, senderId: sender.id, senderName: sender.displayName, ...fields});
+    const ping = buildPing({
+      mapId: map.id,
+      senderId: sender.id,
+      senderName: sender.displayName,
+      ...fields,
+    });
     this.database.pings.set(ping.id, ping);
     this.signalChanges();
     return ping;

@@ -17,11 +17,14 @@ export class InMemorySocket implements SocketConnection {
   private mapStates = new Map<string, string>();
   private knownPingIds = new Set<string>();
 
-  constructor(readonly url: string, private readonly database: Database) {}
+  constructor(
+    readonly url: string,
+    private readonly database: Database,
+  ) {}
 
   addEventListener: SocketConnection['addEventListener'] = (type, listener) => {
- this.events.on(type, listener);
-};
+    this.events.on(type, listener);
+  };
 
   send(text: string): void {
     const {token} = JSON.parse(text);
@@ -61,11 +64,17 @@ export class InMemorySocket implements SocketConnection {
   }
 
   private collectMessages(userId: string): SocketMessage[] {
-    const mapStates = new Map(this.database.describeMaps(userId).map(map => [map.id, `${map.revision}/${map.sortIndex}`]));
-    const changedMapIds = [...new Set([...mapStates.keys(), ...this.mapStates.keys()])].filter(
-      mapId => mapStates.get(mapId) !== this.mapStates.get(mapId),
+    const mapStates = new Map(
+      this.database
+        .describeMaps(userId)
+        .map(map => [map.id, `${map.revision}/${map.sortIndex}`]),
     );
-    const newPings = [...this.database.pings.values()].filter(ping => mapStates.has(ping.mapId) && !this.knownPingIds.has(ping.id));
+    const changedMapIds = [
+      ...new Set([...mapStates.keys(), ...this.mapStates.keys()]),
+    ].filter(mapId => mapStates.get(mapId) !== this.mapStates.get(mapId));
+    const newPings = [...this.database.pings.values()].filter(
+      ping => mapStates.has(ping.mapId) && !this.knownPingIds.has(ping.id),
+    );
     this.mapStates = mapStates;
     this.knownPingIds = new Set(this.database.pings.keys());
     return [

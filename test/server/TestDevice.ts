@@ -1,19 +1,34 @@
 import axios, {type AxiosAdapter, AxiosError} from 'axios';
 
 import type {Credentials} from '@/api/types';
-import {type Session, SessionManager, type SessionOptions, type SyncNotice} from '@/sync';
+import {
+  type Session,
+  SessionManager,
+  type SessionOptions,
+  type SyncNotice,
+} from '@/sync';
 import type {NetworkStatus} from '@/types/services';
 
 import {FakeNetwork} from '../fakes/FakeNetwork';
 import {createFakeSecureStorage, createFakeStorage} from '../fakes/fakeStorage';
 
-export type Transport = Pick<SessionOptions, 'serverUrl' | 'adapter' | 'createSocket'>;
+export type Transport = Pick<
+  SessionOptions,
+  'serverUrl' | 'adapter' | 'createSocket'
+>;
 
 /** `transport` as one device sees it: requests fail while its `network` is offline. */
-export function connectThroughNetwork({serverUrl, adapter, createSocket}: Transport, network: NetworkStatus): Transport {
+export function connectThroughNetwork(
+  {serverUrl, adapter, createSocket}: Transport,
+  network: NetworkStatus,
+): Transport {
   const sendRequest = adapter ?? axios.getAdapter('http');
   const sendIfOnline: AxiosAdapter = config =>
-    network.isOnline() ? sendRequest(config) : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+    network.isOnline()
+      ? sendRequest(config)
+      : Promise.reject(
+          new AxiosError('Network Error', AxiosError.ERR_NETWORK, config),
+        );
   return {serverUrl, adapter: sendIfOnline, createSocket};
 }
 
@@ -39,7 +54,10 @@ export class TestDevice {
   }
 
   /** A signed-in device that has finished its first pull. */
-  static async start(transport: Transport, credentials: Credentials): Promise<TestDevice> {
+  static async start(
+    transport: Transport,
+    credentials: Credentials,
+  ): Promise<TestDevice> {
     const device = new TestDevice(transport);
     await device.manager.start();
     await device.signIn(credentials);
@@ -99,13 +117,22 @@ export class TestDevice {
 
   /** Place names, sorted, by map title. */
   getPlaceNames(): Record<string, string[]> {
-    const getNames = (mapId: string) => this.store.getPlaces(mapId).map(place => place.name).sort();
-    return Object.fromEntries(this.store.getMaps().map(map => [map.title, getNames(map.id)]));
+    const getNames = (mapId: string) =>
+      this.store
+        .getPlaces(mapId)
+        .map(place => place.name)
+        .sort();
+    return Object.fromEntries(
+      this.store.getMaps().map(map => [map.title, getNames(map.id)]),
+    );
   }
 
   /** Every key and value in ordinary storage. */
   dumpStorage(): string {
-    return this.storage.getKeys().map(key => `${key}=${this.storage.get(key)}`).join('\n');
+    return this.storage
+      .getKeys()
+      .map(key => `${key}=${this.storage.get(key)}`)
+      .join('\n');
   }
 
   private createManager(): SessionManager {

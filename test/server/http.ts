@@ -21,12 +21,19 @@ export interface RouteResponse<Body = unknown> {
 }
 
 /** Keyed like `'GET /maps/:id/places'`. Path parameters follow the request, in order. */
-export type Routes = Record<string, (request: RouteRequest, ...pathParams: string[]) => RouteResponse>;
+export type Routes = Record<
+  string,
+  (request: RouteRequest, ...pathParams: string[]) => RouteResponse
+>;
 
 export class HttpError extends Error {
   readonly body: ApiErrorBody;
 
-  constructor(readonly status: number, code: ServerErrorCode, fields?: ApiErrorBody['fields']) {
+  constructor(
+    readonly status: number,
+    code: ServerErrorCode,
+    fields?: ApiErrorBody['fields'],
+  ) {
     super(`${status} ${code}`);
     this.body = {code, message: this.message, fields};
   }
@@ -38,17 +45,31 @@ export function respond<Body>(body: Body, status = 200): RouteResponse<Body> {
   return {status, body};
 }
 
-export function parseBody<Schema extends v.GenericSchema>(schema: Schema, body: unknown): v.InferOutput<Schema> {
+export function parseBody<Schema extends v.GenericSchema>(
+  schema: Schema,
+  body: unknown,
+): v.InferOutput<Schema> {
   const result = v.safeParse(schema, body ?? {});
   if (!result.success) {
-    const fields = result.issues.map(issue => [v.getDotPath(issue), [issue.message]]);
+    const fields = result.issues.map(issue => [
+      v.getDotPath(issue),
+      [issue.message],
+    ]);
     throw new HttpError(400, 'invalid_request', Object.fromEntries(fields));
   }
   return result.output;
 }
 
 export function createTextSchema(minLength: number, maxLength: number) {
-  return v.pipe(v.string(), v.trim(), v.minLength(minLength), v.check(text => countCharacters(text) <= maxLength));
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.minLength(minLength),
+    v.check(text => countCharacters(text) <= maxLength),
+  );
 }
 
-export const squareCodeSchema = v.pipe(v.string(), v.regex(/^[a-z]+\.[a-z]+\.[1-9]\d?\.[A-Z]{2}\d{3}$/));
+export const squareCodeSchema = v.pipe(
+  v.string(),
+  v.regex(/^[a-z]+\.[a-z]+\.[1-9]\d?\.[A-Z]{2}\d{3}$/),
+);

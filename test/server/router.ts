@@ -15,23 +15,39 @@ export interface RecordedRequest {
 }
 
 function matchRoute(route: string, requestLine: string): string[] | undefined {
-  return new RegExp(`^${route.replace(/:\w+/g, '([^/]+)')}$`).exec(requestLine)?.slice(1);
+  return new RegExp(`^${route.replace(/:\w+/g, '([^/]+)')}$`)
+    .exec(requestLine)
+    ?.slice(1);
 }
 
-export function parseRequest(config: InternalAxiosRequestConfig, routes: Routes): RecordedRequest {
+export function parseRequest(
+  config: InternalAxiosRequestConfig,
+  routes: Routes,
+): RecordedRequest {
   const path = config.url ?? '';
   const requestLine = `${config.method?.toUpperCase()} ${path}`;
-  const params = Object.entries(config.params ?? {}).filter(([, value]) => value !== undefined);
+  const params = Object.entries(config.params ?? {}).filter(
+    ([, value]) => value !== undefined,
+  );
   return {
-    route: Object.keys(routes).find(route => matchRoute(route, requestLine)) ?? requestLine,
+    route:
+      Object.keys(routes).find(route => matchRoute(route, requestLine)) ??
+      requestLine,
     path,
-    query: Object.fromEntries(params.map(([name, value]) => [name, String(value)])),
-    body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    query: Object.fromEntries(
+      params.map(([name, value]) => [name, String(value)]),
+    ),
+    body:
+      typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     token: String(config.headers.Authorization ?? '').replace('Bearer ', ''),
   };
 }
 
-export function dispatchRequest({route, path, query, body, token}: RecordedRequest, routes: Routes, database: Database): RouteResponse {
+export function dispatchRequest(
+  {route, path, query, body, token}: RecordedRequest,
+  routes: Routes,
+  database: Database,
+): RouteResponse {
   const handler = routes[route];
   if (!handler) {
     return new HttpError(404, 'not_found');
@@ -49,7 +65,10 @@ export function dispatchRequest({route, path, query, body, token}: RecordedReque
   const [method] = route.split(' ');
   const pathParams = matchRoute(route, `${method} ${path}`) ?? [];
   try {
-    return handler({database, body, query, token, requireUser}, ...pathParams.map(decodeURIComponent));
+    return handler(
+      {database, body, query, token, requireUser},
+      ...pathParams.map(decodeURIComponent),
+    );
   } catch (error) {
     if (error instanceof HttpError) {
       return error;

@@ -7,7 +7,8 @@ export async function setUpDevice() {
   const user = server.addUser();
   const map = server.addMap(user, {title: 'Deliveries'});
   const place = server.addPlace(map, {name: 'Gate'});
-  const startDevice = () => TestDevice.start(server, server.createCredentials(user));
+  const startDevice = () =>
+    TestDevice.start(server, server.createCredentials(user));
   return {server, user, map, place, startDevice, device: await startDevice()};
 }
 
@@ -18,8 +19,14 @@ export async function setUpCrew() {
   const member = server.addUser({displayName: 'Mika'});
   const map = server.addMap(owner, {title: 'Crew'});
   server.addMember(map, member);
-  const ownerDevice = await TestDevice.start(server, server.createCredentials(owner));
-  const memberDevice = await TestDevice.start(server, server.createCredentials(member));
+  const ownerDevice = await TestDevice.start(
+    server,
+    server.createCredentials(owner),
+  );
+  const memberDevice = await TestDevice.start(
+    server,
+    server.createCredentials(member),
+  );
   return {server, owner, member, map, ownerDevice, memberDevice};
 }
 

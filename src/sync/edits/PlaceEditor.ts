@@ -6,8 +6,8 @@ import type {Place, PlaceMap, Visibility} from '@/api/types';
 
 import type {MapEditor} from './MapEditor';
 import {
+  buildUpdateEdits,
   convertDraft,
-  getChanges,
   type PlaceContent,
   type PlaceDraft,
   type PlaceUpdate,
@@ -16,7 +16,6 @@ import {
   assertCapacity,
   assertOwner,
   cleanText,
-  getNextUpdatedAt,
   limitVisibility,
   requireMap,
 } from './rules';
@@ -169,22 +168,13 @@ export class PlaceEditor {
       );
     }
     this.store.enqueue(
-      places.flatMap(place => {
-        const changes = getChanges(
+      places.flatMap(place =>
+        buildUpdateEdits(
           place,
           update,
           requireMap(this.store, update.mapId ?? place.mapId),
-        );
-        if (Object.keys(changes).length === 0) {
-          return [];
-        }
-        return {
-          type: 'updatePlace',
-          place,
-          changes: {...changes, updatedAt: getNextUpdatedAt(place)},
-          needsStreet: changes.street === '',
-        };
-      }),
+        ),
+      ),
     );
   }
 

@@ -2,7 +2,8 @@ import type {Place, PlaceMap, Visibility} from '@/api/types';
 import {encodeSquareCode, getSquareCenter} from '@/square';
 import type {Square} from '@/types/geo';
 
-import {cleanText, limitVisibility} from './rules';
+import {cleanText, getNextUpdatedAt, limitVisibility} from './rules';
+import type {Edit} from '../store/edit';
 
 export interface PlaceDraft {
   square: Square;
@@ -27,12 +28,30 @@ export function convertDraft(draft: PlaceDraft): PlaceContent {
   return {...draft, ...getPosition(draft.square)};
 }
 
-/** The fields of `place` that `update` changes. `map` is its map afterwards. */
-export function getChanges(
+function buildEditIfChanged(
+  place: Place,
+  changes: Partial<Place>,
+  updatedAt: string,
+): Edit[] {
+  if (Object.keys(changes).length === 0) {
+    return [];
+  }
+  return [
+    {
+      type: 'updatePlace',
+      place,
+      changes: {...changes, updatedAt},
+      needsStreet: changes.street === '',
+    },
+  ];
+}
+
+/** Edits holding only the fields that `update` changes. `map` is the place's map afterwards. */
+export function buildUpdateEdits(
   place: Place,
   update: PlaceUpdate,
   map: PlaceMap,
-): Partial<Place> {
+): Edit[] {
   const name = cleanText('name', update.name ?? place.name);
   const note = cleanText('note', update.note ?? place.note);
   const position = update.square && getPosition(update.square);
@@ -44,15 +63,25 @@ export function getChanges(
     update.visibility ?? (isNewMap ? 'private' : place.visibility),
     map,
   );
-  // The server makes a moved place private unless the same edit shares it again.
-  const sendsVisibility =
-    visibility !== place.visibility || (isNewMap && visibility !== 'private');
-  return {
+  const oldMapVisibility = isNewMap ? 'private' : visibility;
+  const changes = {
     ...(name !== place.name && {name}),
     ...(note !== place.note && {note}),
     ...(isNewSquare && position),
     ...((isNewSquare || street !== place.street) && {street}),
-    ...(isNewMap && {mapId: map.id}),
-    ...(sendsVisibility && {visibility}),
+    ...(oldMapVisibility !== place.visibility && {
+      visibility: oldMapVisibility,
+    }),
   };
+  // A separate edit, so that its refusal does not drop the other changes.
+  const move = {
+    ...(isNewMap && {mapId: map.id}),
+    ...(isNewMap && visibility !== 'private' && {visibility}),
+  };
+  const updatedAt = getNextUpdatedAt(place);
+  const changedPlace = {...place, ...changes, updatedAt};
+  return [
+    ...buildEditIfChanged(place, changes, updatedAt),
+    ...buildEditIfChanged(changedPlace, move, getNextUpdatedAt(changedPlace)),
+  ];
 }

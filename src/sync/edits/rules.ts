@@ -16,7 +16,9 @@ const TEXT_LENGTHS = {
   note: {min: 0, max: MAX_PLACE_NOTE_LENGTH},
 };
 
-const SHARED_VISIBILITIES: Partial<Record<MapKind, Visibility>> = {
+type SharedVisibility = Exclude<Visibility, 'private'>;
+
+const SHARED_VISIBILITIES: Partial<Record<MapKind, SharedVisibility>> = {
   shared: 'crew',
   publicGuide: 'public',
 };
@@ -27,7 +29,7 @@ export function cleanText(
   text: string,
 ): string {
   // PostgreSQL cannot store NUL, which pasted or imported text can contain.
-  const cleanedText = text.replaceAll('\0', '').trim();
+  const cleanedText = text.split('\0').join('').trim();
   const {min, max} = TEXT_LENGTHS[field];
   const length = countCharacters(cleanedText);
   if (length < min || length > max) {
@@ -81,4 +83,11 @@ export function assertCapacity(map: PlaceMap, addedCount: number): void {
       `Map ${map.id} would exceed ${MAX_PLACE_COUNT} places.`,
     );
   }
+}
+
+/** The visibility that `map` offers besides private, if any. */
+export function getSharedVisibility(
+  map: PlaceMap,
+): SharedVisibility | undefined {
+  return SHARED_VISIBILITIES[map.kind];
 }

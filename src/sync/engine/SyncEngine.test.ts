@@ -131,6 +131,15 @@ test('still pulls while the server fails on an edit', async () => {
   expect(device.getPlaceNames()).toEqual({Rounds: ['Side gate']});
 });
 
+test('pulls an unsignalled change within a minute', async () => {
+  const {device, place} = await setUpDevice();
+
+  place.name = 'Side gate';
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(device.getPlaceNames()).toEqual({Deliveries: ['Side gate']});
+});
+
 test('reports offline while the server is unreachable', async () => {
   const {server, device} = await setUpDevice();
 

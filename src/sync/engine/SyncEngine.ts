@@ -8,6 +8,9 @@ import {pullChanges} from './pull';
 import {pushEdits} from './push';
 import {fillMissingStreets} from './streets';
 
+/** Catches changes that an open but silent socket fails to signal. */
+const POLL_INTERVAL_MS = 60_000;
+
 /** `offline`: the server is unreachable. `retrying`: it answered with a temporary error. */
 export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'retrying';
 
@@ -20,7 +23,7 @@ export class SyncEngine {
   private waitingCycle: Promise<boolean> | undefined;
   private lastError: unknown;
   private failureCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private isThrottled = false;
   private isStopped = false;
 
@@ -66,7 +69,7 @@ export class SyncEngine {
       'not_authenticated',
       'The session has ended.',
     );
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.timer);
   }
 
   private scheduleCycle(): Promise<boolean> {
@@ -81,7 +84,7 @@ export class SyncEngine {
   }
 
   private async runCycle(): Promise<boolean> {
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.timer);
     if (!this.network.isOnline()) {
       this.lastError = new ApiError('no_connection', 'The device is offline.');
       this.setStatus('offline');
@@ -94,6 +97,7 @@ export class SyncEngine {
     try {
       await this.pushAndPull();
       this.failureCount = 0;
+      this.startTimer(POLL_INTERVAL_MS);
       this.setStatus(this.waitingCycle ? 'syncing' : 'synced');
       return true;
     } catch (error) {
@@ -127,13 +131,18 @@ export class SyncEngine {
     this.lastError = error;
     this.failureCount += 1;
     this.isThrottled = retryAfterMs > 0;
-    this.retryTimer = setTimeout(
-      this.syncNow,
+    this.startTimer(
       Math.max(retryAfterMs, getBackoffDelayMs(this.failureCount)),
     );
     this.setStatus(
       getErrorCode(error) === 'no_connection' ? 'offline' : 'retrying',
     );
+  }
+
+  private startTimer(delayMs: number): void {
+    if (!this.isStopped) {
+      this.timer = setTimeout(this.syncNow, delayMs);
+    }
   }
 
   private setStatus(status: SyncStatus): void {

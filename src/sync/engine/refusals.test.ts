@@ -231,3 +231,31 @@ test.each([
     expect(device.notices).toMatchObject([{type: 'editsDropped', code}]);
   },
 );
+
+test('a refused move still applies the changes made with it', async () => {
+  const {server, owner, ownerDevice, map} = await setUpCrew();
+  const place = server.addPlace(map, {visibility: 'crew'});
+  const targetMap = server.addMap(owner);
+  await ownerDevice.sync();
+  ownerDevice.goOffline();
+  ownerDevice.places.update(place.id, {
+    note: 'Door code 4711',
+    mapId: targetMap.id,
+  });
+  await deleteMap(server.createClient(owner), targetMap.id);
+
+  await ownerDevice.goOnline();
+
+  expect(place).toMatchObject({note: 'Door code 4711', visibility: 'private'});
+});
+
+test('resending a batch that saves and deletes a place shows no notice', async () => {
+  const {server, device, map} = await setUpDevice();
+  server.faults.loseNextReply('POST /places/batch');
+
+  device.places.delete([device.places.save(buildPlaceDraft(), map.id).id]);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(server.getRequests('POST /places/batch')).toHaveLength(2);
+  expect(device.notices).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type {ApiErrorCode} from '@/api/ApiError';
@@ -30,6 +31,8 @@ const MAP_REFUSAL_CODES: ApiErrorCode[] = [
   'place_limit_reached',
 ];
 
+type EditsByPlaceId = Record<string, PlaceEdit[]>;
+
 interface PlaceRefusal {
   edit: PlaceEdit;
   code: ApiErrorCode;
@@ -45,27 +48,53 @@ function isRefusedByMap({edit, code}: PlaceRefusal): boolean {
   return edit.type === 'createPlace' && MAP_REFUSAL_CODES.includes(code);
 }
 
-/** A place created by `edits`, as they leave it. Undefined if they delete it. */
-function replayPlace(placeId: string, edits: Edit[]): Place | undefined {
-  if (
-    edits.some(
-      edit => edit.type === 'deleteMap' && edit.knownPlaceIds.includes(placeId),
-    )
-  ) {
-    return undefined;
+/** The queued edits of each place. Deleting a map counts as deleting its places. */
+function groupEditsByPlace(edits: Edit[]): EditsByPlaceId {
+  const editsByPlaceId = groupBy(
+    edits.filter(isPlaceEdit),
+    edit => edit.place.id,
+  );
+  const deletedIds = edits.flatMap(edit =>
+    edit.type === 'deleteMap' ? edit.knownPlaceIds : [],
+  );
+  for (const placeId of deletedIds) {
+    const placeEdits = editsByPlaceId[placeId];
+    if (placeEdits?.[0]) {
+      placeEdits.push({type: 'deletePlace', place: placeEdits[0].place});
+    }
   }
-  return edits
-    .filter(isPlaceEdit)
-    .filter(edit => edit.place.id === placeId)
-    .reduce(applyPlaceEdit, undefined);
+  return editsByPlaceId;
 }
 
-function needsDefaultMap(refusals: PlaceRefusal[], edits: Edit[]): boolean {
+/** A new place as its queued edits leave it. Undefined if they delete it. */
+function replayPlace(
+  placeId: string,
+  edits: EditsByPlaceId,
+): Place | undefined {
+  return edits[placeId]?.reduce(applyPlaceEdit, undefined);
+}
+
+function needsDefaultMap(
+  refusals: PlaceRefusal[],
+  edits: EditsByPlaceId,
+): boolean {
   return refusals
     .filter(isRefusedByMap)
     .some(
       ({edit: {place}}) => replayPlace(place.id, edits)?.mapId === place.mapId,
     );
+}
+
+/** False if the user deleted the place anyway, or its creation was refused first. */
+function needsNotice(
+  {edit: {place}, code}: PlaceRefusal,
+  edits: EditsByPlaceId,
+): boolean {
+  return !edits[place.id]?.some(
+    edit =>
+      isAlreadyDeleted(edit, code) ||
+      (edit.type === 'createPlace' && code === 'place_not_found'),
+  );
 }
 
 /** Asks the server, because the cached default map may itself be deleted. */
@@ -90,26 +119,21 @@ export async function resolveRefusals(
   refusals: PlaceRefusal[],
 ): Promise<SyncNotice[]> {
   const {store} = context;
-  const defaultMap = needsDefaultMap(refusals, store.getQueuedEdits())
+  const defaultMap = needsDefaultMap(
+    refusals,
+    groupEditsByPlace(store.getQueuedEdits()),
+  )
     ? await fetchDefaultMap(context)
     : undefined;
   // Read again, because the user may have edited during that request.
-  const queuedEdits = store.getQueuedEdits();
-  const newPlaceIds = new Set(
-    queuedEdits.flatMap(edit =>
-      edit.type === 'createPlace' ? edit.place.id : [],
-    ),
-  );
+  const queuedEdits = groupEditsByPlace(store.getQueuedEdits());
   const requeuedPlaces: Place[] = [];
   const notices: SyncNotice[] = [];
 
   for (const refusal of uniqBy(refusals, ({edit}) => edit.place.id)) {
     const {edit, code} = refusal;
     if (!isRefusedByMap(refusal)) {
-      // The refusal of a place's creation already accounts for its later edits.
-      const followsRefusedCreation =
-        code === 'place_not_found' && newPlaceIds.has(edit.place.id);
-      if (!followsRefusedCreation && !isAlreadyDeleted(edit, code)) {
+      if (needsNotice(refusal, queuedEdits)) {
         notices.push({
           type: 'editsDropped',
           code,

@@ -81,7 +81,7 @@ export class Session {
       token,
       createSocket,
       onMessage: message => this.handleMessage(message),
-      // This polls while the socket is down, and gets the 401 of a revoked session.
+      // A sync tells a revoked session (401) from a lost connection.
       onConnectionLost: this.engine.requestSync,
     });
   }

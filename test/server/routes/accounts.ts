@@ -5,15 +5,33 @@ import {MAX_DISPLAY_NAME_LENGTH} from '@/api/limits';
 import type {Credentials, SocialProvider} from '@/api/types';
 
 import type {Database} from '../Database';
-import {createTextSchema, HttpError, NO_CONTENT, parseBody, respond, type Routes} from '../http';
-import {insertSession, insertUser, removeMap, removeMembership, removePlace} from '../writes';
+import {
+  createTextSchema,
+  HttpError,
+  NO_CONTENT,
+  parseBody,
+  respond,
+  type Routes,
+} from '../http';
+import {
+  insertSession,
+  insertUser,
+  removeMap,
+  removeMembership,
+  removePlace,
+} from '../writes';
 
 const emailSchema = v.pipe(v.string(), v.trim(), v.toLowerCase(), v.email());
 const transferSchema = v.object({mapId: v.string(), newOwnerId: v.string()});
 
 function signIn(database: Database, email: string): Credentials {
-  const user = [...database.users.values()].find(other => other.email === email);
-  return insertSession(database, user ?? insertUser(database, {email, displayName: ''}));
+  const user = [...database.users.values()].find(
+    other => other.email === email,
+  );
+  return insertSession(
+    database,
+    user ?? insertUser(database, {email, displayName: ''}),
+  );
 }
 
 export const accountRoutes: Routes = {
@@ -24,16 +42,23 @@ export const accountRoutes: Routes = {
   },
 
   'POST /auth/verify': ({database, body}) => {
-    const {email, code} = parseBody(v.object({email: emailSchema, code: v.string()}), body);
+    const {email, code} = parseBody(
+      v.object({email: emailSchema, code: v.string()}),
+      body,
+    );
     const expectedCode = database.signInCodes.get(email);
     if (code !== expectedCode) {
-      throw new HttpError(400, expectedCode ? 'code_incorrect' : 'code_expired');
+      throw new HttpError(
+        400,
+        expectedCode ? 'code_incorrect' : 'code_expired',
+      );
     }
     database.signInCodes.delete(email);
     return respond(signIn(database, email));
   },
 
-  'GET /auth/providers': () => respond<{providers: SocialProvider[]}>({providers: []}),
+  'GET /auth/providers': () =>
+    respond<{providers: SocialProvider[]}>({providers: []}),
 
   // An id token is the email address that it proves.
   'POST /auth/social': ({database, body}) => {
@@ -53,14 +78,21 @@ export const accountRoutes: Routes = {
   'GET /account': ({requireUser}) => respond(requireUser()),
 
   'PATCH /account': ({body, requireUser}) => {
-    const schema = v.object({displayName: createTextSchema(1, MAX_DISPLAY_NAME_LENGTH)});
+    const schema = v.object({
+      displayName: createTextSchema(1, MAX_DISPLAY_NAME_LENGTH),
+    });
     return respond(Object.assign(requireUser(), parseBody(schema, body)));
   },
 
   'DELETE /account': ({database, body, requireUser}) => {
     const userId = requireUser().id;
-    const {transfers} = parseBody(v.object({transfers: v.optional(v.array(transferSchema), [])}), body);
-    [...database.places.values()].filter(place => place.ownerId === userId).forEach(place => removePlace(database, place.id));
+    const {transfers} = parseBody(
+      v.object({transfers: v.optional(v.array(transferSchema), [])}),
+      body,
+    );
+    [...database.places.values()]
+      .filter(place => place.ownerId === userId)
+      .forEach(place => removePlace(database, place.id));
     for (const {mapId, newOwnerId} of transfers) {
       database.requireOwnMap(mapId, userId).ownerId = newOwnerId;
     }

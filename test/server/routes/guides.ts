@@ -7,7 +7,14 @@ import type {Guide, GuidePlace, GuideSummary} from '@/api/types';
 import {getBboxOfPoints} from '@/geo';
 
 import {type Database, generateToken, type StoredMap} from '../Database';
-import {createTextSchema, HttpError, NO_CONTENT, parseBody, respond, type Routes} from '../http';
+import {
+  createTextSchema,
+  HttpError,
+  NO_CONTENT,
+  parseBody,
+  respond,
+  type Routes,
+} from '../http';
 import {changeMapKind, revokeInvites} from '../writes';
 import {checkNoOtherMembers} from './maps';
 
@@ -22,7 +29,15 @@ const publicationSchema = v.object({
 function getPublicPlaces(database: Database, mapId: string): GuidePlace[] {
   return sortBy(database.getPlaces(mapId), place => place.guideIndex)
     .filter(place => place.visibility === 'public')
-    .map(({id, squareCode, lat, lon, name, note, street}) => ({id, squareCode, lat, lon, name, note, street}));
+    .map(({id, squareCode, lat, lon, name, note, street}) => ({
+      id,
+      squareCode,
+      lat,
+      lon,
+      name,
+      note,
+      street,
+    }));
 }
 
 function summarizeGuide(database: Database, map: StoredMap): GuideSummary {
@@ -39,7 +54,9 @@ function summarizeGuide(database: Database, map: StoredMap): GuideSummary {
 }
 
 function requireLinkedMap(database: Database, slug: string): StoredMap {
-  const map = [...database.maps.values()].find(({shareSlug}) => shareSlug === slug);
+  const map = [...database.maps.values()].find(
+    ({shareSlug}) => shareSlug === slug,
+  );
   if (!map) {
     throw new HttpError(404, 'not_found');
   }
@@ -91,7 +108,11 @@ export const guideRoutes: Routes = {
     requireUser();
     const page = Number(query.page ?? 1);
     const guides = [...database.maps.values()]
-      .filter(map => map.listed && map.title.toLowerCase().includes(query.q?.toLowerCase() ?? ''))
+      .filter(
+        map =>
+          map.listed &&
+          map.title.toLowerCase().includes(query.q?.toLowerCase() ?? ''),
+      )
       .map(map => summarizeGuide(database, map))
       .filter(guide => guide.placeCount > 0);
     return respond<GuidePage>({

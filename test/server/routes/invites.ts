@@ -19,7 +19,11 @@ function requireInvite(database: Database, inviteToken: string) {
   return {invite, map};
 }
 
-function getInviteStatus(database: Database, invite: StoredInvite, userId?: string): InvitePreview['status'] {
+function getInviteStatus(
+  database: Database,
+  invite: StoredInvite,
+  userId?: string,
+): InvitePreview['status'] {
   const members = database.getMembers(invite.mapId);
   if (members.some(member => member.userId === userId)) {
     return 'joined';
@@ -48,14 +52,22 @@ export const inviteRoutes: Routes = {
   'GET /maps/:id/invites': ({database, requireUser}, mapId) => {
     database.requireOwnMap(mapId, requireUser().id);
     const invites = database.invites.filter(
-      invite => invite.mapId === mapId && ['open', 'full'].includes(getInviteStatus(database, invite)),
+      invite =>
+        invite.mapId === mapId &&
+        ['open', 'full'].includes(getInviteStatus(database, invite)),
     );
     return respond({invites: invites.map(describeInvite)});
   },
 
-  'DELETE /maps/:id/invites/:inviteId': ({database, requireUser}, mapId, inviteId) => {
+  'DELETE /maps/:id/invites/:inviteId': (
+    {database, requireUser},
+    mapId,
+    inviteId,
+  ) => {
     database.requireOwnMap(mapId, requireUser().id);
-    const invite = database.invites.find(other => other.id === inviteId && other.mapId === mapId);
+    const invite = database.invites.find(
+      other => other.id === inviteId && other.mapId === mapId,
+    );
     if (!invite) {
       throw new HttpError(404, 'not_found');
     }
@@ -65,7 +77,11 @@ export const inviteRoutes: Routes = {
 
   'GET /invites/:token': ({database, token}, inviteToken) => {
     const {invite, map} = requireInvite(database, inviteToken);
-    const status = getInviteStatus(database, invite, database.getSessionUser(token)?.id);
+    const status = getInviteStatus(
+      database,
+      invite,
+      database.getSessionUser(token)?.id,
+    );
     return respond<InvitePreview>({
       status,
       mapTitle: map.title,

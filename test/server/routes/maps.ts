@@ -5,12 +5,37 @@ import {MAX_MAP_COUNT, MAX_MAP_TITLE_LENGTH} from '@/api/limits';
 import type {MapContent} from '@/api/types';
 
 import type {Database} from '../Database';
-import {createTextSchema, HttpError, NO_CONTENT, parseBody, respond, type Routes} from '../http';
-import {clampToServerClock, insertMap, removeMap, removeMembership, revokeInvites, writeFields} from '../writes';
+import {
+  createTextSchema,
+  HttpError,
+  NO_CONTENT,
+  parseBody,
+  respond,
+  type Routes,
+} from '../http';
+import {
+  clampToServerClock,
+  insertMap,
+  removeMap,
+  removeMembership,
+  revokeInvites,
+  writeFields,
+} from '../writes';
 
 const fieldsSchema = v.object({
   title: createTextSchema(1, MAX_MAP_TITLE_LENGTH),
-  colour: v.picklist(['red', 'orange', 'amber', 'lime', 'green', 'teal', 'blue', 'violet', 'pink', 'slate']),
+  colour: v.picklist([
+    'red',
+    'orange',
+    'amber',
+    'lime',
+    'green',
+    'teal',
+    'blue',
+    'violet',
+    'pink',
+    'slate',
+  ]),
 });
 const newMapSchema = v.object({
   ...fieldsSchema.entries,
@@ -18,7 +43,10 @@ const newMapSchema = v.object({
   isDefault: v.optional(v.boolean(), false),
   updatedAt: v.optional(v.string()),
 });
-const changesSchema = v.object({...v.partial(fieldsSchema).entries, updatedAt: v.string()});
+const changesSchema = v.object({
+  ...v.partial(fieldsSchema).entries,
+  updatedAt: v.string(),
+});
 
 export function checkMapLimit(database: Database, userId: string): void {
   if (database.getMapIds(userId).length >= MAX_MAP_COUNT) {
@@ -33,12 +61,14 @@ export function checkNoOtherMembers(database: Database, mapId: string): void {
 }
 
 export const mapRoutes: Routes = {
-  'GET /maps': ({database, requireUser}) => respond({maps: database.describeMaps(requireUser().id)}),
+  'GET /maps': ({database, requireUser}) =>
+    respond({maps: database.describeMaps(requireUser().id)}),
 
   'GET /maps/:id/places': ({database, requireUser}, mapId) => {
     const userId = requireUser().id;
     return respond<MapContent>({
-      revision: database.describeMap(database.requireMap(mapId, userId), userId).revision,
+      revision: database.describeMap(database.requireMap(mapId, userId), userId)
+        .revision,
       places: database.getVisiblePlaces(mapId, userId),
       members: database.getMembers(mapId),
     });
@@ -50,8 +80,12 @@ export const mapRoutes: Routes = {
     if (database.deletedIds.has(fields.id)) {
       throw new HttpError(410, 'map_deleted');
     }
-    const defaultMap = [...database.maps.values()].find(map => map.ownerId === userId && map.isDefault);
-    const existingMap = database.maps.get(fields.id) ?? (fields.isDefault ? defaultMap : undefined);
+    const defaultMap = [...database.maps.values()].find(
+      map => map.ownerId === userId && map.isDefault,
+    );
+    const existingMap =
+      database.maps.get(fields.id) ??
+      (fields.isDefault ? defaultMap : undefined);
     if (existingMap) {
       if (existingMap.ownerId !== userId) {
         throw new HttpError(409, 'id_conflict');
@@ -62,7 +96,11 @@ export const mapRoutes: Routes = {
       checkMapLimit(database, userId);
     }
     const createdAt = clampToServerClock(fields.updatedAt);
-    const map = insertMap(database, userId, {...fields, createdAt, updatedAt: createdAt});
+    const map = insertMap(database, userId, {
+      ...fields,
+      createdAt,
+      updatedAt: createdAt,
+    });
     return respond(database.describeMap(map), 201);
   },
 
@@ -77,7 +115,9 @@ export const mapRoutes: Routes = {
     const user = requireUser();
     const {mapIds} = parseBody(v.object({mapIds: v.array(v.string())}), body);
     database.memberships = sortBy(database.memberships, ({mapId, userId}) =>
-      userId === user.id && mapIds.includes(mapId) ? mapIds.indexOf(mapId) : mapIds.length,
+      userId === user.id && mapIds.includes(mapId)
+        ? mapIds.indexOf(mapId)
+        : mapIds.length,
     );
     return NO_CONTENT;
   },
@@ -88,10 +128,17 @@ export const mapRoutes: Routes = {
       return NO_CONTENT;
     }
     const map = database.requireOwnMap(mapId, userId);
-    const {knownPlaceIds} = parseBody(v.object({knownPlaceIds: v.optional(v.array(v.string()))}), body);
+    const {knownPlaceIds} = parseBody(
+      v.object({knownPlaceIds: v.optional(v.array(v.string()))}),
+      body,
+    );
     if (knownPlaceIds) {
       checkNoOtherMembers(database, mapId);
-      if (database.getPlaces(mapId).some(place => !knownPlaceIds.includes(place.id))) {
+      if (
+        database
+          .getPlaces(mapId)
+          .some(place => !knownPlaceIds.includes(place.id))
+      ) {
         throw new HttpError(409, 'map_has_new_places');
       }
     }
@@ -109,7 +156,11 @@ export const mapRoutes: Routes = {
     return NO_CONTENT;
   },
 
-  'DELETE /maps/:id/members/:userId': ({database, requireUser}, mapId, userId) => {
+  'DELETE /maps/:id/members/:userId': (
+    {database, requireUser},
+    mapId,
+    userId,
+  ) => {
     const map = database.requireOwnMap(mapId, requireUser().id);
     if (map.ownerId === userId) {
       throw new HttpError(403, 'owner_cannot_leave');

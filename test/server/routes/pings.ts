@@ -4,7 +4,15 @@ import * as v from 'valibot';
 import {MAX_PING_MESSAGE_LENGTH} from '@/api/limits';
 import type {Ping} from '@/api/types';
 
-import {createTextSchema, HttpError, NO_CONTENT, parseBody, respond, type Routes, squareCodeSchema} from '../http';
+import {
+  createTextSchema,
+  HttpError,
+  NO_CONTENT,
+  parseBody,
+  respond,
+  type Routes,
+  squareCodeSchema,
+} from '../http';
 
 const MAX_SEND_DELAY_MS = 120_000;
 
@@ -27,8 +35,15 @@ export const pingRoutes: Routes = {
     if (database.pings.has(fields.id)) {
       return respond(database.pings.get(fields.id));
     }
-    database.getPings(fields.mapId).filter(ping => ping.senderId === sender.id).forEach(ping => (ping.cancelled = true));
-    const sentAtMs = clamp(Date.parse(sentAt), Date.now() - MAX_SEND_DELAY_MS, Date.now());
+    database
+      .getPings(fields.mapId)
+      .filter(ping => ping.senderId === sender.id)
+      .forEach(ping => (ping.cancelled = true));
+    const sentAtMs = clamp(
+      Date.parse(sentAt),
+      Date.now() - MAX_SEND_DELAY_MS,
+      Date.now(),
+    );
     const ping: Ping = {
       ...fields,
       senderId: sender.id,
@@ -43,7 +58,11 @@ export const pingRoutes: Routes = {
 
   'GET /pings': ({database, query, requireUser}) => {
     const map = database.requireMap(query.mapId ?? '', requireUser().id);
-    return respond({pings: database.getPings(map.id).filter(ping => Date.parse(ping.expiresAt) > Date.now())});
+    return respond({
+      pings: database
+        .getPings(map.id)
+        .filter(ping => Date.parse(ping.expiresAt) > Date.now()),
+    });
   },
 
   'DELETE /pings/:id': ({database, requireUser}, pingId) => {

@@ -1,12 +1,33 @@
 import * as v from 'valibot';
 
-import {MAX_BATCH_OPERATION_COUNT, MAX_PLACE_COUNT, MAX_PLACE_NAME_LENGTH, MAX_PLACE_NOTE_LENGTH} from '@/api/limits';
+import {
+  MAX_BATCH_OPERATION_COUNT,
+  MAX_PLACE_COUNT,
+  MAX_PLACE_NAME_LENGTH,
+  MAX_PLACE_NOTE_LENGTH,
+} from '@/api/limits';
 import type {PlaceOperationResult} from '@/api/places';
 import type {Place, Visibility} from '@/api/types';
 
 import type {Database} from '../Database';
-import {createTextSchema, HttpError, NO_CONTENT, parseBody, respond, type RouteRequest, type RouteResponse, type Routes, squareCodeSchema} from '../http';
-import {claimField, clampToServerClock, makePrivate, removePlace, writeFields} from '../writes';
+import {
+  createTextSchema,
+  HttpError,
+  NO_CONTENT,
+  parseBody,
+  respond,
+  type RouteRequest,
+  type RouteResponse,
+  type Routes,
+  squareCodeSchema,
+} from '../http';
+import {
+  claimField,
+  clampToServerClock,
+  makePrivate,
+  removePlace,
+  writeFields,
+} from '../writes';
 
 const fieldsSchema = v.object({
   mapId: v.string(),
@@ -18,16 +39,33 @@ const fieldsSchema = v.object({
   street: v.optional(v.string()),
   visibility: v.optional(v.picklist(['private', 'crew', 'public'])),
 });
-const newPlaceSchema = v.object({...fieldsSchema.entries, id: v.string(), updatedAt: v.optional(v.string())});
-const changesSchema = v.object({...v.partial(fieldsSchema).entries, visibilityMapId: v.optional(v.string()), updatedAt: v.string()});
+const newPlaceSchema = v.object({
+  ...fieldsSchema.entries,
+  id: v.string(),
+  updatedAt: v.optional(v.string()),
+});
+const changesSchema = v.object({
+  ...v.partial(fieldsSchema).entries,
+  visibilityMapId: v.optional(v.string()),
+  updatedAt: v.string(),
+});
 const operationSchema = v.variant('type', [
   v.object({type: v.literal('create'), place: v.unknown()}),
   v.object({type: v.literal('update'), id: v.string(), changes: v.unknown()}),
   v.object({type: v.literal('delete'), id: v.string()}),
 ]);
-const batchSchema = v.object({operations: v.pipe(v.array(operationSchema), v.minLength(1), v.maxLength(MAX_BATCH_OPERATION_COUNT))});
+const batchSchema = v.object({
+  operations: v.pipe(
+    v.array(operationSchema),
+    v.minLength(1),
+    v.maxLength(MAX_BATCH_OPERATION_COUNT),
+  ),
+});
 
-function checkCapacity({database, requireUser}: RouteRequest, mapId: string): void {
+function checkCapacity(
+  {database, requireUser}: RouteRequest,
+  mapId: string,
+): void {
   database.requireMap(mapId, requireUser().id);
   if (database.getPlaces(mapId).length >= MAX_PLACE_COUNT) {
     throw new HttpError(409, 'place_limit_reached');
@@ -40,24 +78,38 @@ function checkNotDeleted(database: Database, placeId: string): void {
   }
 }
 
-function requireOwnPlace({database, requireUser}: RouteRequest, placeId: string): Place {
+function requireOwnPlace(
+  {database, requireUser}: RouteRequest,
+  placeId: string,
+): Place {
   const userId = requireUser().id;
   checkNotDeleted(database, placeId);
   const place = database.places.get(placeId);
   if (place?.ownerId === userId) {
     return place;
   }
-  const isVisible = place?.visibility === 'crew' && database.getMapIds(userId).includes(place.mapId);
-  throw isVisible ? new HttpError(403, 'permission_denied') : new HttpError(404, 'place_not_found');
+  const isVisible =
+    place?.visibility === 'crew' &&
+    database.getMapIds(userId).includes(place.mapId);
+  throw isVisible
+    ? new HttpError(403, 'permission_denied')
+    : new HttpError(404, 'place_not_found');
 }
 
-function sharePlace(database: Database, place: Place, visibility: Visibility | undefined): void {
+function sharePlace(
+  database: Database,
+  place: Place,
+  visibility: Visibility | undefined,
+): void {
   const kind = database.maps.get(place.mapId)?.kind;
   if (visibility === 'crew' && kind === 'shared') {
     place.visibility = visibility;
   } else if (visibility === 'public' && kind === 'publicGuide') {
     place.visibility = visibility;
-    place.guideIndex ??= Math.max(...database.getPlaces(place.mapId).map(other => other.guideIndex ?? -1)) + 1;
+    place.guideIndex ??=
+      Math.max(
+        ...database.getPlaces(place.mapId).map(other => other.guideIndex ?? -1),
+      ) + 1;
   }
 }
 
@@ -75,7 +127,16 @@ function createPlace(request: RouteRequest): RouteResponse {
   }
   checkCapacity(request, fields.mapId);
   const createdAt = clampToServerClock(fields.updatedAt);
-  const place: Place = {note: '', street: '', ...fields, ownerId, visibility: 'private', guideIndex: null, createdAt, updatedAt: createdAt};
+  const place: Place = {
+    note: '',
+    street: '',
+    ...fields,
+    ownerId,
+    visibility: 'private',
+    guideIndex: null,
+    createdAt,
+    updatedAt: createdAt,
+  };
   database.places.set(place.id, place);
   sharePlace(database, place, fields.visibility);
   return respond(place, 201);
@@ -84,7 +145,10 @@ function createPlace(request: RouteRequest): RouteResponse {
 function updatePlace(request: RouteRequest, placeId: string): RouteResponse {
   const {database, body} = request;
   const place = requireOwnPlace(request, placeId);
-  const {updatedAt, mapId, visibility, visibilityMapId, ...fields} = parseBody(changesSchema, body);
+  const {updatedAt, mapId, visibility, visibilityMapId, ...fields} = parseBody(
+    changesSchema,
+    body,
+  );
   const intendedMapId = visibilityMapId ?? mapId ?? place.mapId;
   if (mapId && mapId !== place.mapId) {
     checkCapacity(request, mapId);
@@ -94,7 +158,8 @@ function updatePlace(request: RouteRequest, placeId: string): RouteResponse {
     }
   }
   writeFields(database, place, fields, updatedAt);
-  const isLatestVisibility = visibility && claimField(database, place, 'visibility', updatedAt);
+  const isLatestVisibility =
+    visibility && claimField(database, place, 'visibility', updatedAt);
   if (visibility === 'private') {
     makePrivate(place);
   } else if (isLatestVisibility && intendedMapId === place.mapId) {
@@ -110,7 +175,10 @@ function deletePlace(request: RouteRequest, placeId: string): RouteResponse {
   return NO_CONTENT;
 }
 
-function runOperation(request: RouteRequest, operation: v.InferOutput<typeof operationSchema>): RouteResponse {
+function runOperation(
+  request: RouteRequest,
+  operation: v.InferOutput<typeof operationSchema>,
+): RouteResponse {
   switch (operation.type) {
     case 'create':
       return createPlace({...request, body: operation.place});
