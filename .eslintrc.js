@@ -38,7 +38,7 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   settings: {'import/resolver': {typescript: true}},
-  ignorePatterns: ['android/', 'build/', 'ios/', 'server/'],
+  ignorePatterns: ['/android/', '/build/', '/ios/', '/server/'],
   rules: {
     'react/react-in-jsx-scope': 'off',
     'no-void': ['error', {allowAsStatement: true}],

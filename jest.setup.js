@@ -1,5 +1,6 @@
 /* eslint-env jest */
 require('react-native-reanimated').setUpTests();
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -7,3 +8,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+beforeEach(() => jest.useFakeTimers());

@@ -1,0 +1,3 @@
+import type {ApiUser} from './ApiUser';
+
+export async function seedEvents(_curator: ApiUser): Promise<void> {}

@@ -1,0 +1,7 @@
+import {accountStorageAtom, createStoredAtom} from './storage';
+
+export const activeMapIdAtom = createStoredAtom<string | null>(
+  accountStorageAtom,
+  'activeMapId',
+  null,
+);

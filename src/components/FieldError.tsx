@@ -1,0 +1,28 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+export function FieldError({message}: {message: string | undefined}) {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <View className="flex-row gap-1.5">
+      <View className="pt-0.5">
+        <Icon icon={CircleAlert} tone="danger" size={16} />
+      </View>
+      <Text role="alert" variant="detail" tone="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import {View} from 'react-native';
+
+interface Props {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({label, fraction}: Props) {
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 overflow-hidden rounded-full bg-border">
+      <View
+        className="h-full rounded-full bg-brand"
+        style={{width: `${percent}%`}}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import {View} from 'react-native';
+
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+}
+
+/** The large title at the top of a screen's content. */
+export function ScreenTitle({title, subtitle}: Props) {
+  return (
+    <View className="gap-1 px-gutter pb-3">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {subtitle !== undefined && <Text tone="muted">{subtitle}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Lock from 'lucide-react-native/icons/lock';
+
+import type {Place, PlaceMap} from '@/api/types';
+import {isHiddenFromOthers} from '@/hooks/usePlacesOverlay';
+import {MAP_COLORS} from '@/theme/tokens';
+
+import {IconTile} from '../IconTile';
+
+export function PlaceTile({place, map}: {place: Place; map: PlaceMap}) {
+  return (
+    <IconTile
+      icon={isHiddenFromOthers(place, map.kind) ? Lock : Bookmark}
+      color={MAP_COLORS[map.colour]}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import {useCallback, useSyncExternalStore} from 'react';
+
+import {useServices} from './useServices';
+
+export function useIsOnline(): boolean {
+  const {network} = useServices();
+  const subscribe = useCallback(
+    (listener: () => void) => network.subscribe(listener),
+    [network],
+  );
+  return useSyncExternalStore(subscribe, () => network.isOnline());
+}

@@ -1,0 +1,37 @@
+import {useMemo} from 'react';
+
+import type {MapKind, Place, PlaceMap} from '@/api/types';
+import {buildPlacesOverlay} from '@/basemap';
+import type {MapOverlay} from '@/types/mapView';
+
+import {usePlaces} from './useLocalStore';
+import {useTheme} from './useTheme';
+
+/** Whether other people see the map but not this place. Drawn with a lock. */
+export function isHiddenFromOthers(place: Place, mapKind: MapKind): boolean {
+  return mapKind !== 'personal' && place.visibility === 'private';
+}
+
+export function usePlacesOverlay(
+  map: PlaceMap | undefined,
+  selectedId?: string,
+): MapOverlay {
+  const {scheme} = useTheme();
+  const places = usePlaces(map?.id);
+  const {kind = 'personal', colour = 'blue'} = map ?? {};
+  const pins = useMemo(
+    () =>
+      places.map(place => ({
+        id: place.id,
+        name: place.name,
+        lat: place.lat,
+        lon: place.lon,
+        isLocked: isHiddenFromOthers(place, kind),
+      })),
+    [places, kind],
+  );
+  return useMemo(
+    () => buildPlacesOverlay({pins, color: colour, scheme, selectedId}),
+    [pins, colour, scheme, selectedId],
+  );
+}

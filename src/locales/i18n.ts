@@ -1,0 +1,19 @@
+import {createInstance} from 'i18next';
+
+import {en} from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: {en: {translation: en}},
+  initAsync: false,
+  // Text is never parsed as markup, so escaping would only show entities.
+  interpolation: {escapeValue: false},
+});

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Place, Visibility} from '@/api/types';
+import {SegmentedControl} from '@/components/SegmentedControl';
+import {useRunEdit} from '@/components/useRunEdit';
+import {useSession} from '@/hooks/useSession';
+
+interface Props {
+  place: Place;
+  sharedVisibility: Visibility;
+}
+
+export function VisibilitySwitch({place, sharedVisibility}: Props) {
+  const {t} = useTranslation();
+  const {places} = useSession();
+  const runEdit = useRunEdit();
+  const values: Visibility[] = ['private', sharedVisibility];
+  return (
+    <SegmentedControl
+      label={t('places.form.whoSeesIt')}
+      options={values.map(value => ({
+        value,
+        label: t(`places.visibility.${value}`),
+      }))}
+      value={place.visibility}
+      onChange={value => runEdit(() => places.setVisibility([place.id], value))}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type {PlaceMap} from '@/api/types';
+
+export function useExport() {
+  return {exportMap(_map: PlaceMap): void {}, exportAccountData(): void {}};
+}

@@ -1,0 +1,3 @@
+export function DrillPickerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JoinMapScreen() {
+  return null;
+}

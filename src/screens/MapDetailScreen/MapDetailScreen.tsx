@@ -1,0 +1,3 @@
+export function MapDetailScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {MapSceneState} from '../useMapScene';
+
+export function PingCards(_props: {scene: MapSceneState}) {
+  return null;
+}

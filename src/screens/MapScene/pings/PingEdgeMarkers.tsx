@@ -1,0 +1,5 @@
+import type {MapSceneState} from '../useMapScene';
+
+export function PingEdgeMarkers(_props: {scene: MapSceneState}) {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type {PingMarker} from '@/basemap';
+
+const NO_MARKERS: PingMarker[] = [];
+
+export function usePingMarkers(): PingMarker[] {
+  return NO_MARKERS;
+}

@@ -1,0 +1,3 @@
+export function PingComposerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PublishGuideScreen() {
+  return null;
+}

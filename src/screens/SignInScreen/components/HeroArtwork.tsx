@@ -1,0 +1,55 @@
+import range from 'lodash/range';
+import {View} from 'react-native';
+import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
+
+import {AddressText} from '@/components/AddressText';
+import {useTheme} from '@/hooks/useTheme';
+import {FLOATING_STYLE} from '@/theme/styles';
+
+export const FADE_HEIGHT = 64;
+
+const SAMPLE_ADDRESS = {
+  firstWord: 'river',
+  secondWord: 'lantern',
+  blockNumber: 27,
+};
+const CELL_SIZE = 32;
+// An odd cell count puts the middle cell under the sample square.
+const GRID_SIZE = 31 * CELL_SIZE;
+const GRID_PATH = range(0, GRID_SIZE, CELL_SIZE)
+  .map(offset => `M${offset} 0V${GRID_SIZE}M0 ${offset}H${GRID_SIZE}`)
+  .join('');
+
+export function HeroArtwork() {
+  const {colors} = useTheme();
+  return (
+    <View
+      aria-hidden
+      pointerEvents="none"
+      className="absolute inset-0 items-center justify-center overflow-hidden">
+      <View className="absolute">
+        <Svg width={GRID_SIZE} height={GRID_SIZE}>
+          <Path d={GRID_PATH} stroke={colors.text} strokeOpacity={0.08} />
+        </Svg>
+      </View>
+      <View className="absolute h-14 w-14 rounded-tile bg-selection opacity-30" />
+      <View className="h-8 w-8 rounded-md border-[3px] border-selection-outline bg-selection" />
+      <View
+        className="absolute bottom-1/2 mb-9 rounded-control bg-surface px-4 py-3"
+        style={FLOATING_STYLE}>
+        <AddressText address={SAMPLE_ADDRESS} variant="headline" />
+      </View>
+      <View className="absolute inset-x-0 -bottom-px">
+        <Svg width="100%" height={FADE_HEIGHT}>
+          <Defs>
+            <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.surface} stopOpacity={0} />
+              <Stop offset="0.95" stopColor={colors.surface} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#fade)" />
+        </Svg>
+      </View>
+    </View>
+  );
+}

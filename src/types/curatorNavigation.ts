@@ -1,0 +1,3 @@
+export type CuratorRouteParams = {
+  CuratorEvents: undefined;
+};

@@ -1,0 +1,63 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+
+import type {Account} from '@/api/types';
+import {App} from '@/App';
+import {SessionManager} from '@/sync';
+
+import {
+  createFakeServices,
+  type FakeServices,
+} from './fakes/createFakeServices';
+import type {InMemoryServer} from './server/InMemoryServer';
+import {connectThroughNetwork} from './server/TestDevice';
+
+interface Options {
+  server: InMemoryServer;
+  /** Starts signed in as this account, with its maps already on the device. */
+  account?: Account;
+  services?: FakeServices;
+}
+
+async function storeSession({server, account, services}: Required<Options>) {
+  const manager = new SessionManager({
+    ...services,
+    ...connectThroughNetwork(server, services.network),
+    defaultMapTitle: 'My places',
+  });
+  await manager.signIn(server.createCredentials(account));
+  const state = manager.getState();
+  if (state.status === 'signedIn') {
+    await state.session.engine.syncNow();
+  }
+  manager.stop();
+}
+
+/** Renders the whole app against `server`. Jest's fake timers must be on. */
+export async function renderApp({
+  server,
+  account,
+  services = createFakeServices(),
+}: Options): Promise<FakeServices> {
+  if (account) {
+    await storeSession({server, account, services});
+  }
+  const transport = connectThroughNetwork(server, services.network);
+  render(<App services={services} transport={transport} />);
+  await advanceTime();
+  return services;
+}
+
+/** Advances the fake clock, and lets requests and renders finish. */
+export async function advanceTime(durationMs = 50): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, {name}));
+  await advanceTime();
+}
+
+export async function fillField(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
