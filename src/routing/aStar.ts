@@ -84,12 +84,13 @@ export function findShortestPath(graph: WalkGraph, snaps: SnapPair): Path {
     if (node === entry.node && node.costM + entry.lengthM < best.lengthM) {
       best = tracePath(exits, entry);
     }
-    const {edges} = node;
-    for (let index = edges.length - 1; index >= 0; index--) {
-      const chain = edges[index]!.chain!;
+    for (let item = node.edgeList; item; item = item.next) {
+      const chain = item.edge.chain!;
       const target = chain.first === node ? chain.last : chain.first;
       const costM = node.costM + chain.lengthM;
-      if (target.searchId !== searchId || costM < target.costM) {
+      const isShorter = target.searchId !== searchId || costM < target.costM;
+      // No path continues through a dead end.
+      if (isShorter && target.degree > 1) {
         openNode(target, costM, chain);
       }
     }

@@ -20,7 +20,8 @@ function createNode(position: LatLon, projection: Projection): GraphNode {
   return {
     x,
     y,
-    edges: [],
+    degree: 0,
+    edgeList: null,
     searchId: 0,
     costM: 0,
     isOpen: false,
@@ -47,6 +48,11 @@ function createNodesById(
   return nodesById;
 }
 
+function attachEdge(node: GraphNode, edge: Edge): void {
+  node.edgeList = {edge, next: node.edgeList};
+  node.degree++;
+}
+
 function createEdges(
   data: WalkGraphData,
   nodesById: Map<number, GraphNode>,
@@ -61,8 +67,8 @@ function createEdges(
       throw new RangeError(`Edge ${fromId}-${toId} has lengthM=${lengthM}`);
     }
     const edge = {from, to, lengthM, chain: null, positionIndex: 0, offsetM: 0};
-    from.edges.push(edge);
-    to.edges.push(edge);
+    attachEdge(from, edge);
+    attachEdge(to, edge);
     return edge;
   });
 }
@@ -71,8 +77,8 @@ function labelComponent(root: GraphNode, componentId: number): void {
   root.componentId = componentId;
   const stack = [root];
   for (let node = stack.pop(); node; node = stack.pop()) {
-    for (let index = 0; index < node.edges.length; index++) {
-      const target = getOppositeEnd(node.edges[index]!.chain!, node);
+    for (let item = node.edgeList; item; item = item.next) {
+      const target = getOppositeEnd(item.edge.chain!, node);
       if (target.componentId === NO_COMPONENT) {
         target.componentId = componentId;
         stack.push(target);

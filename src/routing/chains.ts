@@ -34,10 +34,11 @@ function traceChain(
     chain.last = to;
     chain.lastIndex = edge.positionIndex;
     chain.lengthM += edge.lengthM;
-    if (to.edges.length !== 2) {
+    if (to.degree !== 2) {
       break;
     }
-    edge = to.edges[0] === edge ? to.edges[1]! : to.edges[0]!;
+    const edgeList = to.edgeList!;
+    edge = edgeList.edge === edge ? edgeList.next!.edge : edgeList.edge;
   }
   return chain;
 }
@@ -47,8 +48,8 @@ export function buildChains(edges: Edge[]) {
   const chains: Chain[] = [];
   const positions: LatLon[] = [];
   edges.forEach(edge => {
-    const end = edge.from.edges.length === 2 ? edge.to : edge.from;
-    if (!edge.chain && end.edges.length !== 2) {
+    const end = edge.from.degree === 2 ? edge.to : edge.from;
+    if (!edge.chain && end.degree !== 2) {
       chains.push(traceChain(end, edge, positions));
     }
   });

@@ -14,7 +14,9 @@ export interface PlanePoint {
 
 export interface GraphNode extends PlanePoint {
   position: LatLon;
-  edges: Edge[];
+  /** The number of edges at this node. */
+  degree: number;
+  edgeList: EdgeList | null;
   /** Equal for chain ends that a path connects. */
   componentId: number;
 
@@ -36,6 +38,12 @@ export interface Edge {
   positionIndex: number;
   /** The distance along the chain to `from`. */
   offsetM: number;
+}
+
+/** A linked list, which Hermes builds and iterates faster than a small array. */
+export interface EdgeList {
+  edge: Edge;
+  next: EdgeList | null;
 }
 
 /** Consecutive edges with no junction between them. The search crosses one in a single step. */
