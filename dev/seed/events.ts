@@ -1,3 +1,0 @@
-import type {ApiUser} from './ApiUser';
-
-export async function seedEvents(_curator: ApiUser): Promise<void> {}
