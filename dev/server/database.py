@@ -41,7 +41,6 @@ def is_seed_pending() -> bool:
 def prepare_database() -> None:
     """Creates and migrates the database. One with no accounts also gets the sample map data."""
     create_database()
-    django.setup()
     call_command("migrate", verbosity=0)
     if is_seed_pending():
         call_command("flush", interactive=False)
@@ -68,6 +67,7 @@ COMMANDS: dict[str, Callable[[], None]] = {
 }
 
 if __name__ == "__main__":
+    django.setup()
     try:
         COMMANDS[sys.argv[1]]()
     except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:

@@ -18,8 +18,8 @@ def send_code_email(*, email: str, code: str, lifetime: timedelta) -> None:
             from_email=None,
             recipient_list=[email],
         )
-    # UnicodeError: the domain has no IDNA encoding.
-    except (SMTPRecipientsRefused, UnicodeError) as error:
+    # ValueError: the address passes validation, but has no encoding as a mail header.
+    except (SMTPRecipientsRefused, ValueError) as error:
         raise ValidationError({"email": "Mail cannot be delivered to this address."}) from error
     except OSError as error:
         raise ServiceUnavailableError("The email could not be sent. Try again.") from error

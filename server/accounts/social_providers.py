@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 
 import requests
-from allauth.socialaccount.adapter import get_adapter
+from allauth.socialaccount.adapter import DefaultSocialAccountAdapter, get_adapter
 from allauth.socialaccount.models import SocialLogin
 from django.conf import settings
 from django.core.exceptions import ValidationError
@@ -13,6 +13,7 @@ from django.http import HttpRequest
 from rest_framework import exceptions
 
 from accounts.errors import SocialTokenInvalidError
+from common.database import release_connection
 from common.errors import ServiceUnavailableError
 
 KINDS_BY_ALLAUTH_PROVIDER = {"apple": "apple", "openid_connect": "oidc"}
@@ -34,6 +35,13 @@ class SocialIdentity:
     verified_email: str | None
     nonce_hash: str
     expires_at: datetime
+
+
+class SocialAccountAdapter(DefaultSocialAccountAdapter):
+    def get_requests_session(self) -> requests.Session:
+        release_connection()
+        session: requests.Session = super().get_requests_session()
+        return session
 
 
 def get_providers() -> list[SocialProvider]:

@@ -4,9 +4,9 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
 from django.conf import settings
 from django.urls import path, re_path
-from starlette.applications import Starlette
+from starlette.middleware.exceptions import ExceptionMiddleware
 from starlette.middleware.gzip import GZipMiddleware
-from starlette.routing import Mount
+from starlette.routing import Mount, Router
 
 from common.body_limit import UploadLimitMiddleware
 from common.file_server import FileServer
@@ -14,17 +14,20 @@ from realtime.consumers import UpdatesConsumer
 
 
 def create_router(django_application: Callable[..., Awaitable[None]]) -> ProtocolTypeRouter:
-    http_application = Starlette(
+    http_router = Router(
         routes=[
             Mount("/static", GZipMiddleware(FileServer(settings.STATIC_ROOT), compresslevel=5)),
             Mount("/media", FileServer(settings.MEDIA_ROOT)),
-            Mount("", UploadLimitMiddleware(django_application)),
-        ]
+        ],
+        redirect_slashes=False,
+        default=UploadLimitMiddleware(django_application),
     )
-    socket_application = URLRouter(
+    socket_router = URLRouter(
         [
             path("api/socket", UpdatesConsumer.as_asgi()),
             re_path("", WebsocketDenier.as_asgi()),
         ]
     )
-    return ProtocolTypeRouter({"http": http_application, "websocket": socket_application})
+    return ProtocolTypeRouter(
+        {"http": ExceptionMiddleware(http_router), "websocket": socket_router}
+    )

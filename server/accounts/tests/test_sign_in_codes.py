@@ -77,6 +77,10 @@ def test_invalid_email_is_named(email):
     assert list(post_email(email).json()["fields"]) == ["email"]
 
 
+def test_email_whose_domain_cannot_be_encoded_is_named():
+    assert list(post_email(f"aino@{'ä' * 62}.example").json()["fields"]) == ["email"]
+
+
 def test_code_is_stored_as_a_keyed_hash(settings):
     code = request_code()
     settings.SECRET_KEY = "another-key"

@@ -55,6 +55,7 @@ _apple_provider = {
 }
 _oidc_providers = env.json("OIDC_PROVIDERS", default=[])
 
+SOCIALACCOUNT_ADAPTER = "accounts.social_providers.SocialAccountAdapter"
 SOCIALACCOUNT_PROVIDERS: dict[str, dict[str, Any]] = {
     "apple": {"APPS": [_build_social_app(_apple_provider)] if _apple_provider["clientId"] else []},
     "openid_connect": {"APPS": [_build_social_app(provider) for provider in _oidc_providers]},

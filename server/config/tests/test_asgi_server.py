@@ -60,6 +60,10 @@ def test_body_of_undeclared_length_is_cut_off_at_the_upload_limit(http_client):
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
+def test_path_with_a_line_break_gets_the_api_error_shape(http_client):
+    assert http_client.get("/api/a%0Ab").json()["code"] == "not_found"
+
+
 def test_socket_on_an_unknown_path_is_refused(db, address):
     with pytest.raises(InvalidStatus, match="403"), connect(f"ws://{address}/x", open_timeout=60):
         pass
