@@ -1,0 +1,13 @@
+import {useTranslation} from 'react-i18next';
+
+import {useNowMs} from '@/hooks/useNowMs';
+
+import {formatEventDates, type EventDates} from './formatEventDates';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+export function useFormatEventDates(): (event: EventDates) => string {
+  const {t} = useTranslation();
+  const nowMs = useNowMs(REFRESH_INTERVAL_MS);
+  return event => formatEventDates(event, nowMs, t);
+}
