@@ -3016,6 +3016,8 @@ components:
       - invites
     InvitePreview:
       type: object
+      description: An expired or revoked invite has an empty `mapTitle` and a `memberCount`
+        of 0.
       properties:
         status:
           $ref: '#/components/schemas/InviteStatus'

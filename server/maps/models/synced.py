@@ -6,7 +6,7 @@ from django.utils import timezone
 
 
 def clamp_to_server_clock(client_time: datetime | None) -> datetime:
-    """Keep a device with a fast clock from winning every later conflict."""
+    """Keeps a device with a fast clock from winning every later conflict."""
     now = timezone.now()
     return min(client_time or now, now)
 
@@ -28,7 +28,7 @@ class SyncedModel(models.Model):
         return written_at >= (datetime.fromisoformat(last_write) if last_write else self.created_at)
 
     def write_fields(self, values: dict[str, object], written_at: datetime) -> None:
-        """Assign each of values in memory, except to a field written after written_at."""
+        """Assigns each of values in memory, except to a field written after written_at."""
         for field_name, value in values.items():
             if self.is_latest_write(field_name, written_at):
                 setattr(self, field_name, value)

@@ -56,7 +56,7 @@ def get_public_map(slug: str) -> PublicMap:
 def get_directory_page(
     *, query: str = "", page: int = 1, lat: float | None = None, lon: float | None = None
 ) -> DirectoryPage:
-    """List guides by their nearest public place, or newest first without lat and lon."""
+    """Lists guides by their nearest public place, or newest first without lat and lon."""
     places = get_visible_places(viewer_id=None).filter(map_id=OuterRef("id"))
     guides = Map.objects.filter(Exists(places), is_listed=True).select_related("owner")
 

@@ -59,11 +59,13 @@ def get_invite_preview(*, token: str, viewer_id: UUID | None) -> InvitePreview:
     else:
         status = InviteStatus.OPEN
 
+    # A removed member keeps the link, which must not keep reporting on the map.
+    is_closed = status in (InviteStatus.REVOKED, InviteStatus.EXPIRED)
     return InvitePreview(
         status=status,
-        map_title=invite.map.title,
+        map_title="" if is_closed else invite.map.title,
         colour=invite.map.colour,
         inviter_name=invite.map.owner.display_name,
-        member_count=len(member_ids),
+        member_count=0 if is_closed else len(member_ids),
         map_id=invite.map_id if status == InviteStatus.JOINED else None,
     )

@@ -17,7 +17,7 @@ class MapContent:
 
 
 def get_memberships(user: User) -> QuerySet[Membership]:
-    """Return the user's maps in their order, each annotated with member_count."""
+    """Returns the user's maps in their order, each annotated with member_count."""
     member_count = (
         Membership.objects.filter(map_id=OuterRef("map_id"))
         .values("map_id")

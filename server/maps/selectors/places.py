@@ -6,7 +6,7 @@ from maps.models import MapKind, Place, Visibility
 
 
 def get_visible_places(*, viewer_id: UUID | OuterRef | None) -> QuerySet[Place]:
-    """Return the places that viewer_id may see, across all maps. None is a link holder.
+    """Returns the places that viewer_id may see, across all maps. None is a link holder.
 
     Every response, count and bounding box must start from this queryset.
     """

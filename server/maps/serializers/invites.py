@@ -16,6 +16,8 @@ class InviteListSerializer(serializers.Serializer):
 
 
 class InvitePreviewSerializer(serializers.Serializer):
+    """An expired or revoked invite has an empty `mapTitle` and a `memberCount` of 0."""
+
     status = EnumField(InviteStatus)
     mapTitle = serializers.CharField(source="map_title")
     colour = EnumField(MapColour)

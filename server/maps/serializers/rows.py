@@ -1,7 +1,6 @@
 from typing import Any, cast
 
-from django.db.models import F, QuerySet, TextField
-from django.db.models.functions import Cast
+from django.db.models import QuerySet
 from rest_framework import serializers
 
 
@@ -13,12 +12,6 @@ class RowListSerializer(serializers.ListSerializer):
 
     def to_representation(self, data: Any) -> list[dict[str, Any]]:
         fields = cast(serializers.Serializer, self.child).fields
-        field_names = list(fields)
-        rows = cast(QuerySet, data).values_list(*map(_select_column, fields.values()))
-        return [dict(zip(field_names, row, strict=True)) for row in rows]
-
-
-def _select_column(field: serializers.Field) -> Cast | F:
-    column = F(str(field.source))
-    # Parsing a UUID only to format it again costs more than the rest of the row.
-    return Cast(column, TextField()) if isinstance(field, serializers.UUIDField) else column
+        columns = {field_name: str(field.source) for field_name, field in fields.items()}
+        rows = cast(QuerySet, data).values_list(*columns.values())
+        return [dict(zip(columns, row, strict=True)) for row in rows]

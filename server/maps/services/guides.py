@@ -34,7 +34,7 @@ def reset_share_link(*, user: User, map_id: UUID) -> None:
 def publish_guide(
     *, user: User, map_id: UUID, place_ids: Sequence[UUID], introduction: str, is_listed: bool
 ) -> None:
-    """Make place_ids public, in that order, and every other place in the map private."""
+    """Makes place_ids public, in that order, and every other place in the map private."""
     guide = lock_owned_map(user=user, map_id=map_id)
     check_no_other_members(guide)
     guide.invites.update(is_revoked=True)
@@ -66,7 +66,7 @@ def unpublish_guide(*, user: User, map_id: UUID) -> None:
 
 @transaction.atomic
 def report_guide(*, user: User, slug: str, reason: str, details: str = "") -> None:
-    """File a report for the operator. It replaces the user's earlier report of that guide."""
+    """Files a report for the operator. It replaces the user's earlier report of that guide."""
     lock_user(user)
     lock_maps(Map.objects.filter(share_slug=slug).values_list("id", flat=True))
     guide = get_public_map(slug)
@@ -86,6 +86,6 @@ def report_guide(*, user: User, slug: str, reason: str, details: str = "") -> No
 
 @transaction.atomic
 def set_listing_blocked(*, map_id: UUID, is_blocked: bool) -> None:
-    """Keep a guide out of the directory, whatever its owner chooses, or allow it back in."""
+    """Keeps a guide out of the directory, whatever its owner chooses, or allows it back in."""
     Map.objects.filter(id=map_id).update(is_listing_blocked=is_blocked)
     renew_revisions(map_id)

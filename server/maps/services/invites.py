@@ -40,7 +40,7 @@ def revoke_invite(*, user: User, map_id: UUID, invite_id: UUID) -> None:
 
 @transaction.atomic
 def join_map(*, user: User, token: str) -> UUID:
-    """Add the user to the invite's map, unless already a member, and return the map's id."""
+    """Adds the user to the invite's map, unless already a member, and returns the map's id."""
     map_id = get_invite(token).map_id
     lock_user(user)
     lock_maps([map_id])

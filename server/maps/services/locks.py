@@ -15,7 +15,7 @@ from maps.selectors.maps import get_membership
 
 
 def lock_user(user: User) -> None:
-    """Serialize the user's writes across devices."""
+    """Serializes the user's writes across devices."""
     if not User.objects.select_for_update(no_key=True).filter(id=user.id).values("id"):
         # Another device deleted the account while this request waited for the lock.
         raise NotAuthenticatedError

@@ -30,7 +30,7 @@ def create_map(
     is_default: bool = False,
     updated_at: datetime | None = None,
 ) -> CreateMapResult:
-    """Create a personal map. A retry, or a second default map, resolves to the existing one."""
+    """Creates a personal map. A retry, or a second default map, resolves to the existing one."""
     lock_user(user)
 
     if existing_map := Map.objects.filter(id=map_id).first():
@@ -69,7 +69,7 @@ def update_map(*, user: User, map_id: UUID, updated_at: datetime, **values: obje
 
 @transaction.atomic
 def reorder_maps(*, user: User, map_ids: Sequence[UUID]) -> None:
-    """Put map_ids first, ignoring unknown ids. The user's other maps follow in their order."""
+    """Puts map_ids first, ignoring unknown ids. The user's other maps follow in their order."""
     lock_all_maps(user)
     requested_indexes = {map_id: index for index, map_id in enumerate(map_ids)}
     memberships = sorted(
@@ -88,7 +88,7 @@ def reorder_maps(*, user: User, map_ids: Sequence[UUID]) -> None:
 def delete_map(
     *, user: User, map_id: UUID, known_place_ids: Collection[UUID] | None = None
 ) -> None:
-    """Delete a map. A queued deletion passes known_place_ids, the places that its user saw."""
+    """Deletes a map. A queued deletion passes known_place_ids, the places that its user saw."""
     lock_user(user)
     if MapTombstone.objects.filter(id=map_id, owner=user).exists():
         return

@@ -19,7 +19,7 @@ def check_map_limit(user: User) -> None:
 
 
 def add_member(*, map_id: UUID, user_id: UUID, role: Role) -> None:
-    """Append the map to the user's list."""
+    """Appends the map to the user's list."""
     memberships = Membership.objects.filter(user_id=user_id)
     last_index = memberships.aggregate(last=Max("sort_index", default=-1))["last"]
     Membership.objects.create(map_id=map_id, user_id=user_id, role=role, sort_index=last_index + 1)
@@ -27,7 +27,7 @@ def add_member(*, map_id: UUID, user_id: UUID, role: Role) -> None:
 
 
 def end_membership(membership: Membership) -> None:
-    """Delete a shared map's membership. The member's places move to a new personal map."""
+    """Deletes a shared map's membership. The member's places move to a new personal map."""
     places = Place.objects.filter(map_id=membership.map_id, owner_id=membership.user_id)
     if places.exists():
         personal_map = Map.objects.create(

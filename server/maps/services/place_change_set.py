@@ -131,7 +131,7 @@ class PlaceChangeSet:
         self._record_changes(saved_places)
 
     def _record_changes(self, saved_places: list[Place]) -> None:
-        """Notify a map's other members only if a changed place was or is visible to them."""
+        """Notifies a map's other members only if a changed place was or is visible to them."""
         states = {(place.map_id, place.visibility) for place in saved_places}
         for place_id in self._changed_ids & self._stored_states.keys():
             states.add(self._stored_states[place_id])
@@ -143,7 +143,7 @@ class PlaceChangeSet:
 
 @contextmanager
 def open_change_set(user: User, operations: Collection[PlaceOperation]) -> Iterator[PlaceChangeSet]:
-    """Open a transaction over the rows that operations touch, and save the changes on exit."""
+    """Opens a transaction over the rows that operations touch, and saves the changes on exit."""
     place_ids = {operation.id for operation in operations}
     target_map_ids = {
         operation.map_id

@@ -9,7 +9,7 @@ from maps.services.visibility import is_shareable_as
 
 
 def create_place(change_set: PlaceChangeSet, operation: CreatePlace) -> tuple[Place, bool]:
-    """Return the place and whether it is new. A retry leaves the stored place as it is."""
+    """Returns the place and whether it is new. A retry leaves the stored place as it is."""
     if existing_place := change_set.find_own_place(operation.id):
         return existing_place, False
     change_set.check_id_unused(operation.id)

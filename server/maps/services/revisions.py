@@ -12,12 +12,12 @@ from realtime.publishing import notify_map_changed
 
 
 def renew_revisions(map_id: UUID) -> None:
-    """Record a change that every member can see and that leaves the places as they are."""
+    """Records a change that every member can see and that leaves the places as they are."""
     _renew(map_id, Membership.objects.filter(map_id=map_id))
 
 
 def record_place_change(map_id: UUID, *, only_for_user_id: UUID | None = None) -> None:
-    """Recount places and renew revisions. Pass only_for_user_id when the places are private."""
+    """Recounts places and renews revisions. Pass only_for_user_id for a private change."""
     memberships = Membership.objects.filter(map_id=map_id)
     if only_for_user_id is not None:
         memberships = memberships.filter(user_id=only_for_user_id)

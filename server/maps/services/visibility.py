@@ -22,7 +22,7 @@ def make_places_private(places: QuerySet[Place]) -> None:
 
 
 def change_map_kind(target_map: Map, kind: MapKind) -> None:
-    """Save target_map as kind, with all of its places private."""
+    """Saves target_map as kind, with all of its places private."""
     target_map.kind = kind
     target_map.is_default = False
     target_map.updated_at = timezone.now()

@@ -145,8 +145,10 @@ def test_preview_needs_no_account(anonymous_client):
     ("fields", "expected"),
     [({"is_revoked": True}, "revoked"), ({"expires_at": EARLIER}, "expired")],
 )
-def test_preview_reports_a_closed_invite(anonymous_client, fields, expected):
-    assert fetch_preview(anonymous_client, InviteFactory(**fields))["status"] == expected
+def test_preview_of_a_closed_invite_hides_the_map(anonymous_client, fields, expected):
+    preview = fetch_preview(anonymous_client, InviteFactory(**fields))
+
+    assert (preview["status"], preview["mapTitle"], preview["memberCount"]) == (expected, "", 0)
 
 
 def test_preview_reports_a_full_map(anonymous_client):

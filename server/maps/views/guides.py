@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from common.serializers import validate_data
 from common.views import PublicAPIView
+from maps.renderers import OrjsonRenderer
 from maps.selectors.guides import get_directory_page, get_public_map
 from maps.serializers import guides as serializers
 from maps.serializers.maps import MapSerializer
@@ -70,6 +71,7 @@ class GuideListView(APIView):
 
 
 class GuideDetailView(PublicAPIView):
+    renderer_classes = [OrjsonRenderer]
     throttle_scope = "links"
 
     @extend_schema(operation_id="getGuide", responses=serializers.GuideSerializer)

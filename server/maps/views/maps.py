@@ -9,6 +9,7 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from accounts.models import User
 from common.serializers import validate_data
+from maps.renderers import OrjsonRenderer
 from maps.selectors.maps import get_map_content, get_membership, get_memberships
 from maps.serializers import maps as serializers
 from maps.services import maps as services
@@ -72,6 +73,8 @@ class MapDetailView(APIView):
 
 
 class MapContentView(APIView):
+    renderer_classes = [OrjsonRenderer]
+
     @extend_schema(operation_id="getMapContent", responses=serializers.MapContentSerializer)
     def get(self, request: Request, map_id: UUID) -> Response:
         content = get_map_content(user=get_request_user(request), map_id=map_id)
