@@ -6,11 +6,10 @@ import './global.css';
 
 import {AppRegistry} from 'react-native';
 
+import {App} from '@/App';
 import {createNativeServices} from '@/native/createNativeServices';
 
 import {name as appName} from './app.json';
-
-import {App} from '@/App';
 
 const services = createNativeServices();
 
