@@ -9,8 +9,8 @@ const REACT_LAYERS = [
   ['atoms'],
 ];
 const PLAIN_LAYERS = [
-  ['search'],
   ['placeFiles'],
+  ['search'],
   ['packs'],
   ['sync'],
   ['routing'],

@@ -20,7 +20,9 @@ export function useShowOnMap() {
   const setActiveMapId = useSetAtom(activeMapIdAtom);
 
   function focusMap(focus: MapFocus) {
-    const popCount = [...navigation.getState().routes]
+    // Outside a screen there is no state until the first navigation.
+    const routes = navigation.getState()?.routes ?? [];
+    const popCount = [...routes]
       .reverse()
       .findIndex(({name}) => name === 'MapHome' || name === 'EventMap');
     setMapFocus(focus);

@@ -9,8 +9,14 @@ export type RouteParams = CuratorRouteParams & {
   ChooseName: undefined;
 
   MapHome: undefined;
-  /** With `eventId`, that event's facilities are listed first. */
-  Search: {mapCenter: LatLon; eventId?: string};
+  Search: {
+    mapCenter: LatLon;
+    /** The event whose facilities are listed first. */
+    eventId?: string;
+    initialText?: string;
+    /** The screen that gets the result as `foundSquareCode`, instead of the map. */
+    returnsTo?: 'ImportPlaces';
+  };
   DrillPicker: {mapCenter: LatLon};
   SpokenAddress: {squareCode: string; name?: string};
   /** Edits the place `placeId`, or saves a new one. */
@@ -22,7 +28,7 @@ export type RouteParams = CuratorRouteParams & {
   /** Edits the map `mapId`, or creates one. */
   MapForm: {mapId?: string};
   MapDetail: {mapId: string};
-  ImportPlaces: {mapId?: string};
+  ImportPlaces: {mapId?: string; foundSquareCode?: string};
 
   PublishGuide: {mapId: string};
   GuidePreview: {mapId: string; placeIds: string[]; introduction: string};

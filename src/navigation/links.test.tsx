@@ -1,0 +1,52 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {createFakeServices} from '@test/fakes/createFakeServices';
+import {advanceTime, renderApp} from '@test/renderApp';
+import {InMemoryServer} from '@test/server/InMemoryServer';
+
+const SQUARE_LINK = 'https://squarely.test/s/river.lantern.27.XU093';
+
+let server: InMemoryServer;
+
+beforeEach(() => {
+  server = new InMemoryServer();
+});
+
+async function openLink(url: string) {
+  const {incomingLinks} = await renderApp({server, account: server.addUser()});
+  act(() => incomingLinks.openUrl(url));
+  await advanceTime();
+}
+
+test.each([SQUARE_LINK, 'squarely://s/river.lantern.27.XU093'])(
+  'opens the square of %s',
+  async url => {
+    await openLink(url);
+
+    expect(screen.getByText('river · lantern · 27')).toBeVisible();
+  },
+);
+
+test('shows the name in the fragment of a square link', async () => {
+  await openLink(`${SQUARE_LINK}#Back%20door`);
+
+  expect(screen.getByText('Back door')).toBeVisible();
+});
+
+test('says when a link is cut short', async () => {
+  await openLink('https://squarely.test/s/river.lant');
+
+  expect(screen.getByText(/^That link is incomplete/)).toBeOnTheScreen();
+});
+
+test('keeps a link through sign-in and a restart', async () => {
+  const services = createFakeServices();
+  services.incomingLinks.initialUrl = SQUARE_LINK;
+  await renderApp({server, services});
+  screen.unmount();
+  services.incomingLinks.initialUrl = null;
+
+  await renderApp({server, services, account: server.addUser()});
+
+  expect(await screen.findByText('river · lantern · 27')).toBeVisible();
+});
