@@ -1,7 +1,6 @@
 """ORM expressions for PostgreSQL's built-in geometric types and text search operators."""
 
-from django.contrib.postgres.search import SearchQueryField
-from django.db.models import BooleanField, Field, FloatField, Func
+from django.db.models import BooleanField, Field, FloatField, Func, Value
 
 
 class Point(Func):
@@ -39,13 +38,17 @@ class IsInside(BinaryOperator):
     output_field = BooleanField()
 
 
-class Matches(BinaryOperator):
+class Matches(Func):
+    """Casts `query` to tsquery, because to_tsquery would split a word such as `1e5x` again."""
+
+    template = "(%(expressions)s::tsquery)"
     arg_joiner = " @@ "
     output_field = BooleanField()
 
+    def __init__(self, column: str, query: str) -> None:
+        super().__init__(column, Value(query))
 
-class LiteralQuery(Func):
-    """A tsquery that bypasses PostgreSQL's parser, which would split a word such as `1e5x`."""
 
-    template = "%(expressions)s::tsquery"
-    output_field = SearchQueryField()
+class MatchesWithoutIndex(Matches):
+    template = "ts_match_vq(%(expressions)s::tsquery)"
+    arg_joiner = ", "

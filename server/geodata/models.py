@@ -65,6 +65,7 @@ class GazetteerWord(models.Model):
 
     extract = models.ForeignKey(Extract, on_delete=models.CASCADE)
     text = models.TextField(db_collation="C")
+    entry_count = models.PositiveIntegerField()
 
     class Meta:
         indexes = (models.Index(fields=["text"], name="gazetteer_word_text"),)

@@ -17,10 +17,11 @@ from geodata.osm.settlements import SettlementIndex
 PROGRESS_INTERVAL = 50_000
 
 INSERT_VOCABULARY_SQL = """
-    INSERT INTO geodata_gazetteerword (extract_id, text)
-    SELECT DISTINCT extract_id, unnest(tsvector_to_array(all_words))
-    FROM geodata_gazetteerentry
+    INSERT INTO geodata_gazetteerword (extract_id, text, entry_count)
+    SELECT extract_id, word, count(*)
+    FROM geodata_gazetteerentry, unnest(tsvector_to_array(all_words)) AS word
     WHERE extract_id = %s
+    GROUP BY extract_id, word
 """
 ANALYZE_SQL = """
     ANALYZE geodata_gazetteerentry, geodata_gazetteerword, geodata_streetsegment, geodata_footpath
@@ -66,6 +67,10 @@ def import_extract(*, path: Path, name: str, report_progress: ProgressCallback) 
     )
     if entry_count == 0 and footpaths.row_count == 0:
         raise OsmImportError("the file holds no streets, places, addresses or paths")
+    with connection.cursor() as cursor:
+        # Every search would scan the index's pending list until autovacuum merged it.
+        cursor.execute("SELECT gin_clean_pending_list('gazetteer_entry_words')")
+        cursor.execute(ANALYZE_SQL)
     return ImportSummary(entry_count=entry_count, footpath_count=footpaths.row_count)
 
 
@@ -91,9 +96,6 @@ def write_gazetteer(
     entries.flush()
     with connection.cursor() as cursor:
         cursor.execute(INSERT_VOCABULARY_SQL, [extract.pk])
-        # Every search would scan the index's pending list until autovacuum merged it.
-        cursor.execute("SELECT gin_clean_pending_list('gazetteer_entry_words')")
-        cursor.execute(ANALYZE_SQL)
     return entries.row_count
 
 

@@ -154,6 +154,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("text", models.TextField(db_collation="C")),
+                ("entry_count", models.PositiveIntegerField()),
                 (
                     "extract",
                     models.ForeignKey(

@@ -1,12 +1,13 @@
 from collections.abc import Iterable
 
-from django.db.models import Case, Expression, F, Value, When
+from django.db.models import Case, Expression, F, QuerySet, Value, When
 
 from geodata.categories import SETTLEMENTS
-from geodata.expressions import Distance, LiteralQuery, Matches, Point
+from geodata.expressions import Distance, Matches, MatchesWithoutIndex, Point
 from geodata.geometry import Position, get_distance_m, get_mercator_scale, project_position
 from geodata.models import ENTRY_POINT, GazetteerEntry, SearchResultKind
-from geodata.selectors.spellings import Spelling, Term, list_spelling_tiers
+from geodata.selectors.spellings import Spelling, list_spelling_tiers
+from geodata.selectors.vocabulary import Term, Vocabulary
 from geodata.text import build_name_key, split_words
 
 MAX_RESULT_COUNT = 12
@@ -21,32 +22,41 @@ def search_gazetteer(*, text: str, origin: Position | None) -> list[GazetteerEnt
     words = split_words(text)
     if not words:
         return []
-    for spellings in list_spelling_tiers(words):
-        if spellings and (entries := find_entries(spellings, origin)):
-            return remove_duplicates(entries)[:MAX_RESULT_COUNT]
+    vocabulary = Vocabulary()
+    for spellings in filter(None, list_spelling_tiers(words, vocabulary)):
+        entries = (
+            filter_entries(spellings, vocabulary)
+            .defer("name_keys", "name_words", "all_words")
+            .order_by(build_weighted_distance(spellings, origin), "pk")
+        )
+        if results := remove_duplicates(list(entries[: 2 * MAX_RESULT_COUNT])):
+            return results[:MAX_RESULT_COUNT]
     return []
 
 
-def find_entries(spellings: list[Spelling], origin: Position | None) -> list[GazetteerEntry]:
+def filter_entries(spellings: set[Spelling], vocabulary: Vocabulary) -> QuerySet[GazetteerEntry]:
     """Return the entries that hold every term of a spelling, and one of the terms in a name."""
-    all_terms_query = " | ".join({f"({format_terms(spelling, ' & ')})" for spelling in spellings})
-    any_term_query = format_terms({term for spelling in spellings for term in spelling}, " | ")
-    entries = (
-        GazetteerEntry.objects.filter(
-            Matches("all_words", LiteralQuery(Value(all_terms_query))),
-            Matches("name_words", LiteralQuery(Value(any_term_query))),
+    terms = {term for spelling in spellings for term in spelling}
+    all_terms_query = " | ".join(f"({format_terms(spelling, ' & ')})" for spelling in spellings)
+    any_term_query = format_terms(terms, " | ")
+    if any(vocabulary.rare_terms.isdisjoint(spelling) for spelling in spellings):
+        return GazetteerEntry.objects.filter(
+            Matches("all_words", all_terms_query), Matches("name_words", any_term_query)
         )
-        .defer("name_keys", "name_words", "all_words")
-        .order_by(build_weighted_distance(spellings, origin), "pk")
+    # The index reads every entry of a prefix such as `road:*`. Testing the few entries of a
+    # rare word is faster.
+    return GazetteerEntry.objects.filter(
+        Matches("all_words", format_terms(terms & vocabulary.rare_terms, " | ")),
+        MatchesWithoutIndex("all_words", all_terms_query),
+        MatchesWithoutIndex("name_words", any_term_query),
     )
-    return list(entries[: 2 * MAX_RESULT_COUNT])
 
 
 def format_terms(terms: Iterable[Term], operator: str) -> str:
     return operator.join(f"{term.word}:*" if term.is_prefix else term.word for term in terms)
 
 
-def build_weighted_distance(spellings: list[Spelling], origin: Position | None) -> Expression:
+def build_weighted_distance(spellings: set[Spelling], origin: Position | None) -> Expression:
     """Rank by distance over prominence. An exact name squares it, so a far city beats a pub."""
     name_keys = [build_name_key(term.word for term in spelling) for spelling in spellings]
     exact_weight = F("prominence") * F("prominence") * EXACT_NAME_WEIGHT
