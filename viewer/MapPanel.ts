@@ -18,10 +18,12 @@ import type {Bbox, LatLon, Square} from '@/types/geo';
 import type {Camera, MapOverlay, MapPress} from '@/types/mapView';
 
 import {getElement} from './dom';
+import {getPlaceCamera} from './placeCamera';
 import {WebMap, type WebMapProps} from './WebMap';
 
-// Clears the header, which floats over the map on a phone, and the attribution.
-const PADDING = {top: 72, right: 16, bottom: 36, left: 0};
+// Clears the header, which floats over the map on a phone, the buttons and the attribution.
+// It is symmetric, so that zooming keeps a centered spot in place.
+const PADDING = {top: 60, right: 44, bottom: 60, left: 44};
 
 const darkSchemeQuery = window.matchMedia('(prefers-color-scheme: dark)');
 
@@ -64,6 +66,10 @@ export class MapPanel {
 
   redraw(): void {
     this.webMap.setProps(this.getProps());
+  }
+
+  showPlace(position: LatLon): void {
+    this.animateTo(getPlaceCamera(position, this.getFrame()));
   }
 
   /** Resolves when the camera has stopped. */

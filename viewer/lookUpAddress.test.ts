@@ -13,7 +13,7 @@ test('resolves a short address near the map center', () => {
   expect(lookUpAddress(SHORT_ADDRESS, MAP_CENTER).rows).toMatchObject([
     {
       squareCode: SQUARE_CODE,
-      detail: 'Area XU093 · 240 m from the map centre',
+      detail: 'Area XU093 · 240\u00a0m from the map centre',
       isExact: true,
     },
   ]);
@@ -27,7 +27,7 @@ test('offers the correction of a misspelled word as a suggestion', () => {
 
   expect(rows[0]).toMatchObject({
     squareCode: SQUARE_CODE,
-    detail: 'Did you mean this? Area XU093 · 240 m from the map centre',
+    detail: 'Did you mean this? Area XU093 · 240\u00a0m from the map centre',
     isExact: false,
   });
 });

@@ -33,7 +33,7 @@ export interface LookupRow {
 function formatDistance(distanceM: number): string {
   const [value, unit] =
     distanceM < 995 ? [Math.round(distanceM), 'm'] : [distanceM / 1000, 'km'];
-  return `${value.toLocaleString('en-GB', {maximumSignificantDigits: 2})} ${unit}`;
+  return `${value.toLocaleString('en-GB', {maximumSignificantDigits: 2})}\u00a0${unit}`;
 }
 
 function createRow(

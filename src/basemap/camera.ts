@@ -8,7 +8,7 @@ import {
 } from '@/geo';
 import {CELL_SIZES_M, getSquareCenter} from '@/square';
 import {MOTION_DURATION_MS} from '@/theme/tokens';
-import type {Bbox, LatLon, Square} from '@/types/geo';
+import type {Bbox, Square} from '@/types/geo';
 import type {Camera, Padding, ScreenPoint, Size} from '@/types/mapView';
 
 export const MIN_ZOOM = 1;
@@ -102,10 +102,6 @@ export function getSquareZoom(
   return Math.log2((width * getMetersPerPoint(lat, 0)) / CELL_SIZES_M.spot);
 }
 
-export function getCloseUpCamera(center: LatLon, frame: MapFrame): Camera {
-  return getCenteredCamera({center, zoom: getSquareZoom(center.lat)}, frame);
-}
-
 /** Pans as little as possible to a square that is large and near; centers any other. */
 export function getSquareCamera(
   square: Square,
@@ -114,7 +110,7 @@ export function getSquareCamera(
 ): Camera {
   const center = getSquareCenter(square);
   if (camera.zoom < getSquareZoom(center.lat, MIN_SQUARE_WIDTH)) {
-    return getCloseUpCamera(center, frame);
+    return getCenteredCamera({center, zoom: getSquareZoom(center.lat)}, frame);
   }
 
   const {width, height, padding} = frame;

@@ -1,17 +1,16 @@
 import {
   buildPlacesOverlay,
   getBboxCamera,
-  getCloseUpCamera,
   type MapColorName,
   type PlacePin,
 } from '@/basemap';
 import {getBboxOfPoints} from '@/geo';
-import {getSquareAt} from '@/square';
 
 import {getElement} from '../dom';
 import {loadMap} from '../loadMap';
 import {setUpLookupForm} from '../lookupForm';
 import {setMapsLink} from '../mapsLink';
+import {getPlaceCamera} from '../placeCamera';
 
 interface ListedPlace extends PlacePin {
   element: HTMLElement;
@@ -38,7 +37,7 @@ export function setUpPlacePage(article: HTMLElement): void {
   setMapsLink(article, place, place.name);
   setUpLookupForm(
     loadMap({
-      getInitialCamera: frame => getCloseUpCamera(place, frame),
+      getInitialCamera: frame => getPlaceCamera(place, frame),
       getOverlays: scheme => [
         buildPlacesOverlay({
           pins: [place],
@@ -59,7 +58,8 @@ export function setUpGuidePage(list: HTMLElement): void {
 
   const mapLoad = loadMap({
     // The server renders this page only for a guide that has places.
-    getInitialCamera: frame => getBboxCamera(getBboxOfPoints(places)!, frame),
+    getInitialCamera: frame =>
+      getBboxCamera(getBboxOfPoints(places)!, frame, {margin: 28}),
     getOverlays: scheme => [
       buildPlacesOverlay({
         pins: places,
@@ -91,7 +91,7 @@ export function setUpGuidePage(list: HTMLElement): void {
         if (place !== selectedPlace && !event.metaKey && !event.ctrlKey) {
           event.preventDefault();
           await selectPlace(place);
-          await (await mapLoad)?.showSquare(getSquareAt(place));
+          (await mapLoad)?.showPlace(place);
         }
       },
     );

@@ -1,4 +1,4 @@
-import {buildSelectionOverlay, getCloseUpCamera} from '@/basemap';
+import {buildSelectionOverlay} from '@/basemap';
 import {buildAppLink, decodeLinkText, formatCoordinates} from '@/links';
 import {decodeSquareCode, getSquareCenter} from '@/square';
 
@@ -6,6 +6,7 @@ import {getElement} from '../dom';
 import {loadMap} from '../loadMap';
 import {fillLookupForm, setUpLookupForm} from '../lookupForm';
 import {setMapsLink} from '../mapsLink';
+import {getPlaceCamera} from '../placeCamera';
 import {setUpHomePage} from './homePage';
 
 const MAX_NAME_LENGTH = 80;
@@ -48,7 +49,7 @@ export function setUpSquarePage(article: HTMLElement): void {
 
   setUpLookupForm(
     loadMap({
-      getInitialCamera: frame => getCloseUpCamera(center, frame),
+      getInitialCamera: frame => getPlaceCamera(center, frame),
       getOverlays: scheme => [buildSelectionOverlay(square, scheme)],
     }),
   );

@@ -35,7 +35,7 @@ a.row {
   border-radius: var(--radius-tile);
   background: var(--color-accent);
   color: var(--color-on-accent);
-  font-size: 17px;
+  font-size: 16px;
   font-weight: 700;
   white-space: nowrap;
 

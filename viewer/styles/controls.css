@@ -102,6 +102,11 @@
   }
 }
 
+#lookup-results .row {
+  margin: 8px 0 0;
+  border: 1px solid var(--color-border);
+}
+
 .toast {
   position: fixed;
   z-index: 4;

@@ -46,7 +46,7 @@
 .map-controls {
   position: absolute;
   right: 12px;
-  bottom: calc(var(--sheet-overlap, 0px) + 36px);
+  bottom: calc(var(--sheet-overlap, 0px) + 44px);
   display: grid;
   gap: 8px;
 
@@ -134,6 +134,19 @@
       height: 24px;
     }
   }
+
+  /* The map and the keyboard together would cover the lookup's results. */
+  html:has(#lookup-input:focus, #lookup-results li) {
+    scroll-padding-top: 0;
+
+    .map-panel {
+      position: relative;
+    }
+
+    .site-header {
+      position: absolute;
+    }
+  }
 }
 
 @media (min-width: 640px) {
@@ -155,6 +168,10 @@
 
   .map-attribution {
     margin: 10px 16px;
+  }
+
+  .toast {
+    right: calc(100% - var(--sidebar-width));
   }
 }
 

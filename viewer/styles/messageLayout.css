@@ -13,7 +13,8 @@
   }
 
   h1,
-  .lead {
+  .lead,
+  .detail {
     text-wrap: balance;
   }
 

@@ -29,7 +29,7 @@ export const PLACES_OVERLAY_ID = 'places';
 /** A cluster can hold every place of a map. */
 export const MAX_CLUSTER_SIZE = 2000;
 
-const CLUSTER_OPTIONS = {radius: 32, maxZoom: 17};
+const CLUSTER_OPTIONS = {radius: 40, maxZoom: 17};
 const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
 const SQUARE_OUTLINE_MIN_ZOOM = 17.3;
 
@@ -87,7 +87,7 @@ function buildClusterLayers({pins, color}: PlacesOptions): OverlayLayer[] {
     10,
     base + 2,
     100,
-    base + 6,
+    base + 5,
   ];
   // Among numbered pins, a bare count would read as a place's number.
   const countPrefix = pins.some(pin => pin.number !== undefined) ? '+' : '';
@@ -133,7 +133,8 @@ function buildClusterLayers({pins, color}: PlacesOptions): OverlayLayer[] {
   ];
 }
 
-function buildSquaresOverlay({pins, color}: PlacesOptions): MapOverlay {
+function buildSquaresOverlay({pins, color, scheme}: PlacesOptions): MapOverlay {
+  const outlineColor = scheme === 'dark' ? ON_MAP_COLOR : MAP_COLORS[color];
   return {
     id: 'place-squares',
     slot: 'ground',
@@ -152,7 +153,7 @@ function buildSquaresOverlay({pins, color}: PlacesOptions): MapOverlay {
         type: 'line',
         minzoom: SQUARE_OUTLINE_MIN_ZOOM,
         layout: {'line-join': 'round'},
-        paint: {'line-color': MAP_COLORS[color], 'line-width': 2},
+        paint: {'line-color': outlineColor, 'line-width': 2},
       },
     ],
   };

@@ -27,7 +27,7 @@ import type {MapCamera} from './useMapCamera';
 
 const FADE_OUT_DURATION_MS = 60;
 const PULSE_DURATION_MS = 1800;
-const STATIC_PULSE_PROGRESS = 0.7;
+const STATIC_PULSE_PROGRESS = 0.8;
 
 // React context does not reach into a Skia canvas, so its nodes take the camera as a prop.
 interface SquareProps {
@@ -90,7 +90,7 @@ function Selection({colors, ...shape}: SquareProps & {colors: ThemeColors}) {
 function PingPulse({colors, ...shape}: SquareProps & {colors: ThemeColors}) {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(isMotionReduced ? STATIC_PULSE_PROGRESS : 0);
-  const opacity = useDerivedValue(() => 0.7 * (1 - progress.value));
+  const opacity = useDerivedValue(() => 0.5 * (1 - progress.value ** 3));
   useEffect(() => {
     if (!isMotionReduced) {
       const pulse = withTiming(1, {

@@ -28,7 +28,7 @@
       <label for="lookup-input">Find a square address</label>
       <div class="lookup-field">
         <svg class="icon" aria-hidden="true"><use href="#icon-search"/></svg>
-        <input id="lookup-input" type="search" placeholder="river lantern 27" maxlength="200" enterkeyhint="search"
+        <input id="lookup-input" placeholder="river lantern 27" maxlength="200" enterkeyhint="search"
           autocomplete="off" autocapitalize="none" spellcheck="false" aria-describedby="lookup-message">
       </div>
       <p class="detail" id="lookup-message" role="status"></p>

@@ -8,7 +8,7 @@
   <article id="square" data-square-code="{{ address.square_code }}">
     <div class="row">
       <span class="tile square-tile"></span>
-      <p class="row-text"><strong id="square-name" dir="auto">A spot shared with you</strong><span class="detail">One exact 3 m square</span></p>
+      <p class="row-text"><strong id="square-name" dir="auto">The exact spot</strong><span class="detail">One 3 m square</span></p>
     </div>
     <h1 class="address-title">{% include "viewer/parts/address.html" %} <span class="tag">{{ address.area_code }}</span></h1>
     {% include "viewer/parts/square_actions.html" %}
