@@ -2,9 +2,11 @@ import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {createStore, Provider as AtomProvider} from 'jotai';
 import {useEffect, useState, type ReactNode} from 'react';
 
+import {packInstallerAtom, packStoreAtom} from '@/atoms/packs';
 import {accountStorageAtom, deviceStorageAtom} from '@/atoms/storage';
 import {hideToast} from '@/components/showToast';
 import {useServices} from '@/hooks/useServices';
+import {PackInstaller} from '@/packs';
 import type {Session} from '@/sync';
 
 function createQueryClient(): QueryClient {
@@ -28,12 +30,23 @@ interface Props {
 
 /** Holds all in-memory state. It is keyed by account, so none carries over. */
 export function AccountScope({session, children}: Props) {
-  const {storage, network} = useServices();
+  const {storage, network, fileSystem} = useServices();
   const [queryClient] = useState(createQueryClient);
   const [atomStore] = useState(() => {
     const store = createStore();
     store.set(deviceStorageAtom, storage);
-    store.set(accountStorageAtom, session?.storage ?? null);
+    if (session) {
+      store.set(accountStorageAtom, session.storage);
+      store.set(
+        packInstallerAtom,
+        new PackInstaller({
+          store: store.get(packStoreAtom),
+          client: session.client,
+          fileSystem,
+          network,
+        }),
+      );
+    }
     return store;
   });
 

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 
+import {usePackDownloads} from '@/components/event/usePackDownloads';
 import {showToast} from '@/components/showToast';
 import {useSession, useSessionManager} from '@/hooks/useSession';
 
@@ -51,6 +52,7 @@ export function SessionEffects({pendingLink}: {pendingLink: PendingLink}) {
   useSyncOnForeground();
   useSyncNotices();
   usePingNotifications();
+  usePackDownloads();
   useOpenPendingLink(pendingLink);
   return null;
 }

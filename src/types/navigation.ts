@@ -47,6 +47,8 @@ export type RouteParams = CuratorRouteParams & {
     destination: LatLon;
     destinationName?: string;
     facilityId?: string;
+    /** The pack to prefer where events overlap. */
+    eventId?: string;
     /** The map center from before the destination was chosen. */
     previousCenter: LatLon;
   };

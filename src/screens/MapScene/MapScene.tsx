@@ -1,9 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useAtomValue} from 'jotai';
+import {useAtomValue, useSetAtom} from 'jotai';
 import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {mapCenterAtom} from '@/atoms/mapCenter';
 import {hasOpenSheetAtom} from '@/atoms/sheets';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasProps, PressedFeature} from '@/components/map/types';
@@ -33,8 +34,6 @@ interface Props extends Pick<
   | 'onCameraIdle'
 > {
   scene: MapSceneState;
-  /** The event whose pack the map is drawn from. */
-  eventId?: string;
   header: ReactNode;
   /** Buttons above "centre on me". */
   controls?: ReactNode;
@@ -46,21 +45,22 @@ interface Props extends Pick<
 /** The live map of Map home and of an event: places, pings and the Square sheet. */
 export function MapScene({
   scene,
-  eventId,
   header,
   controls,
   footer,
   sheetHeading,
   overlays = [],
   onFeaturePress,
+  onCameraIdle,
   ...canvasProps
 }: Props) {
-  const {mapRef, selection} = scene;
+  const {eventId, mapRef, selection} = scene;
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const {store} = useSession();
   const hasOpenSheet = useAtomValue(hasOpenSheetAtom);
+  const setMapCenter = useSetAtom(mapCenterAtom);
   const activeMap = useActiveMap();
   const placesOverlay = usePlacesOverlay(activeMap, scene.highlightedPlaceId);
   const pings = usePingMarkers();
@@ -109,6 +109,10 @@ export function MapScene({
         }
         onPress={selectPosition}
         onFeaturePress={selectFeature}
+        onCameraIdle={camera => {
+          setMapCenter(camera.center);
+          onCameraIdle?.(camera);
+        }}
         {...canvasProps}>
         {!selection && <PingEdgeMarkers scene={scene} />}
       </MapCanvas>

@@ -23,7 +23,7 @@ const PIN_ZOOM = 16;
 export type MapSceneState = ReturnType<typeof useMapScene>;
 
 /** The selection on a MapScene, and the camera moves that follow it. */
-export function useMapScene() {
+export function useMapScene(eventId?: string) {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const {store} = useSession();
@@ -77,6 +77,7 @@ export function useMapScene() {
       destination: getSquareCenter(square),
       destinationName: name,
       facilityId,
+      eventId,
       previousCenter: selection
         ? centerBeforeSelectionRef.current
         : getCenter(),
@@ -101,6 +102,7 @@ export function useMapScene() {
   }, [focus, isFocused]);
 
   return {
+    eventId,
     mapRef,
     selection,
     highlightedPlaceId,
