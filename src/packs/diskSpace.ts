@@ -1,10 +1,16 @@
 import type {FileSystem} from '@/types/services';
 
 import {PackError} from './PackError';
+import type {OfflinePack} from './types';
 
 // Glyphs unpack to about twice their size. Tiles are stored, so they do not grow.
 const UNPACKED_SIZE_RATIO = 2;
 const MIN_FREE_BYTES = 5_000_000;
+
+/** The installed files and any partial download. */
+export function getStoredBytes({installed, bytesDone}: OfflinePack): number {
+  return (installed?.sizeBytes ?? 0) + bytesDone;
+}
 
 /** Throws unless the rest of the archive and its unpacked files both fit. */
 export async function requireFreeSpace(

@@ -1,4 +1,4 @@
-import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 
 import {isInBbox} from '@/geo';
 import type {LatLon} from '@/types/geo';
@@ -10,14 +10,26 @@ function getTimeGapMs({startsAt, endsAt}: PackEvent, nowMs: number): number {
   return Math.max(Date.parse(startsAt) - nowMs, nowMs - Date.parse(endsAt), 0);
 }
 
-/** Where areas overlap, the event nearest in time has the paths that are open now. */
+/**
+ * The packs whose area holds `position`. Events can share a site, so the
+ * preferred one comes first, and then the one that is nearest in time.
+ */
+export function findPacksAt(
+  packs: InstalledPack[],
+  position: LatLon,
+  preferredEventId?: string,
+): InstalledPack[] {
+  const nowMs = Date.now();
+  return sortBy(
+    packs.filter(({manifest}) => isInBbox(position, manifest.event.bbox)),
+    ({manifest}) => manifest.event.id !== preferredEventId,
+    ({manifest}) => getTimeGapMs(manifest.event, nowMs),
+  );
+}
+
 export function findPackAt(
   packs: InstalledPack[],
   position: LatLon,
-  nowMs = Date.now(),
 ): InstalledPack | undefined {
-  return minBy(
-    packs.filter(({manifest}) => isInBbox(position, manifest.event.bbox)),
-    ({manifest}) => getTimeGapMs(manifest.event, nowMs),
-  );
+  return findPacksAt(packs, position)[0];
 }

@@ -1,4 +1,5 @@
-export {findPackAt} from './findPack';
+export {getStoredBytes} from './diskSpace';
+export {findPackAt, findPacksAt} from './findPack';
 export {FACILITY_CATEGORIES, loadWalkGraph} from './packFiles';
 export {PackInstaller} from './PackInstaller';
 export {PackStore} from './PackStore';

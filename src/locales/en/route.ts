@@ -1,1 +1,43 @@
-export const route = {} as const;
+export const route = {
+  title: 'Walk here',
+  mapLabel: 'Map of the walk',
+  minutes: '{{minutes}} min',
+  end: 'Close the route',
+  start: 'Start',
+  deviceStart: 'From you',
+  destination: 'Destination',
+  change: 'Change',
+  changeStart: 'Change the start',
+  locating: 'Finding where you are',
+  planning: 'Finding the way',
+  offset: '{{distance}} {{direction}}',
+  noOffset: 'Right here',
+  straightLine: 'In a straight line',
+  direction: {
+    north: 'north',
+    northEast: 'north-east',
+    east: 'east',
+    southEast: 'south-east',
+    south: 'south',
+    southWest: 'south-west',
+    west: 'west',
+    northWest: 'north-west',
+  },
+  choose: {
+    title: 'Where do you start?',
+    hint: 'Tap the map, or a pin, to set the start.',
+    measureHint: 'Tap a start on the map for the distance and direction.',
+    myLocation: 'My location',
+    list: 'Pick from a list',
+    listTitle: 'Start from',
+    noFix: 'Your phone can’t tell where it is just now.',
+  },
+  problem: {
+    outsidePacks:
+      'Routes work inside downloaded event maps. Here, your maps app can lead you to the square.',
+    startOutside: 'The start is outside this event’s map.',
+    noPath: 'No walking path in this area.',
+    unreadable:
+      'This event’s paths can’t be read. Remove its map, then download it again.',
+  },
+} as const;

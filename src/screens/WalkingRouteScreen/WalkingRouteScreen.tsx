@@ -1,3 +1,152 @@
-export function WalkingRouteScreen() {
-  return null;
+import compact from 'lodash/compact';
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {Facility} from '@/api/events';
+import {buildFacilitiesOverlay} from '@/basemap';
+import {BottomPanel} from '@/components/BottomPanel';
+import {EventHeader} from '@/components/event/EventHeader';
+import {
+  FLOATING_HEADER_HEIGHT,
+  FloatingHeader,
+} from '@/components/FloatingHeader';
+import {MapCanvas} from '@/components/map/MapCanvas';
+import type {MapCanvasHandle} from '@/components/map/types';
+import {isInBbox} from '@/geo';
+import {useActiveMap} from '@/hooks/useActiveMap';
+import {usePlaces} from '@/hooks/useLocalStore';
+import {usePackSource} from '@/hooks/useMapSource';
+import {useInstalledPacks} from '@/hooks/usePacks';
+import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
+import {useTheme} from '@/hooks/useTheme';
+import {usePickNearest} from '@/modals/usePickNearest';
+import {findPacksAt} from '@/packs';
+import {getSquareAt, getSquareCenter} from '@/square';
+import type {ScreenProps} from '@/types/navigation';
+
+import {RouteDetails} from './components/RouteDetails';
+import {StartChooser} from './components/StartChooser';
+import {useRouteOverlay} from './useRouteOverlay';
+import {useRouteStart} from './useRouteStart';
+import {useWalkPlan} from './useWalkPlan';
+
+const INITIAL_ZOOM = 16;
+const NO_FACILITIES: Facility[] = [];
+
+export function WalkingRouteScreen({
+  route: {params},
+}: ScreenProps<'WalkingRoute'>) {
+  const {destination, destinationName, facilityId, eventId} = params;
+  const {t} = useTranslation();
+  const {scheme} = useTheme();
+  const insets = useSafeAreaInsets();
+  const pickNearest = usePickNearest();
+  const mapRef = useRef<MapCanvasHandle>(null);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const square = useMemo(() => getSquareAt(destination), [destination]);
+
+  const packs = findPacksAt(useInstalledPacks(), destination, eventId);
+  const startState = useRouteStart({
+    ...params,
+    packBboxes: packs.map(({manifest}) => manifest.event.bbox),
+  });
+  const {isChoosing} = startState;
+  const startSquare = startState.start?.square;
+  const start = useMemo(
+    () => startSquare && getSquareCenter(startSquare),
+    [startSquare],
+  );
+  const pack =
+    packs.find(({manifest}) => start && isInBbox(start, manifest.event.bbox)) ??
+    packs[0];
+  const plan = useWalkPlan(pack, start, destination);
+
+  const source = usePackSource(pack);
+  const activeMap = useActiveMap();
+  const facilities = pack?.manifest.facilities ?? NO_FACILITIES;
+  const facility = facilities.find(({id}) => id === facilityId);
+  const pins = [...facilities, ...usePlaces(activeMap?.id)];
+  const routeOverlay = useRouteOverlay(mapRef, plan, start, destination);
+  const placesOverlay = usePlacesOverlay(activeMap);
+  const facilitiesOverlay = useMemo(
+    () =>
+      buildFacilitiesOverlay({
+        facilities,
+        scheme,
+        selectedId: facilityId,
+        isDimmed: !isChoosing,
+      }),
+    [facilities, scheme, facilityId, isChoosing],
+  );
+
+  const getMapCenter = () => mapRef.current?.getCamera().center ?? destination;
+
+  function startAtPin(pinId: string | undefined) {
+    const pin = pins.find(({id}) => id === pinId);
+    if (pin) {
+      startState.startAt(pin);
+    }
+  }
+
+  async function listPins() {
+    const picked = await pickNearest({
+      title: t('route.choose.listTitle'),
+      candidates: pins,
+      mapCenter: getMapCenter(),
+    });
+    startAtPin(picked?.id);
+  }
+
+  const panelProps = {
+    startState,
+    plan,
+    destination: {square, name: destinationName, category: facility?.category},
+  };
+  return (
+    <View className="flex-1">
+      <MapCanvas
+        ref={mapRef}
+        source={source}
+        initialView={{center: destination, zoom: INITIAL_ZOOM}}
+        accessibilityLabel={t('route.mapLabel')}
+        overlays={compact([routeOverlay, facilitiesOverlay, placesOverlay])}
+        selectedSquare={facility ? null : square}
+        padding={{
+          top: insets.top + FLOATING_HEADER_HEIGHT,
+          bottom: panelHeight,
+        }}
+        onPress={isChoosing ? startState.startAt : undefined}
+        onFeaturePress={isChoosing ? ({id}) => startAtPin(id) : undefined}
+      />
+      {pack ? (
+        <View className="absolute inset-x-0" style={{top: insets.top}}>
+          <EventHeader
+            event={pack.manifest.event}
+            getMapCenter={getMapCenter}
+          />
+        </View>
+      ) : (
+        <FloatingHeader title={destinationName ?? t('route.title')} />
+      )}
+      <BottomPanel
+        className="absolute inset-x-0 bottom-0 max-h-[66%] pt-4"
+        onHeightChange={setPanelHeight}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          className="grow-0"
+          contentContainerClassName="gap-3 px-gutter">
+          {isChoosing ? (
+            <StartChooser
+              {...panelProps}
+              onList={pins.length > 0 ? listPins : undefined}
+            />
+          ) : (
+            <RouteDetails {...panelProps} />
+          )}
+        </ScrollView>
+      </BottomPanel>
+    </View>
+  );
 }

@@ -10,6 +10,15 @@ function getArchiveUrl({event}: PackFixture): string {
   return `https://squarely.test/media/packs/${event.id}/${event.version}.zip`;
 }
 
+export const loseConnection: DownloadHandler = async () => {
+  throw new Error('The network connection was lost.');
+};
+
+export const hangUntilAborted: DownloadHandler = ({signal}) =>
+  new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Aborted.'))),
+  );
+
 /**
  * The catalogue routes and the file host of their packs. Pass `routes` to
  * InMemoryServer.addRoutes, and set `handleDownload` on the FakeFileSystem.
@@ -18,6 +27,7 @@ export class EventCatalog {
   /** The Range header of every download that was answered, oldest first. */
   readonly servedRanges: string[] = [];
   private readonly packs = new Map<string, PackFixture>();
+  private readonly downloadFaults: (DownloadHandler | undefined)[] = [];
 
   readonly routes: Routes = {
     'GET /events': ({requireUser}) => {
@@ -42,7 +52,12 @@ export class EventCatalog {
     },
   };
 
-  handleDownload: DownloadHandler = async ({url, headers}) => {
+  handleDownload: DownloadHandler = request => {
+    const handler = this.downloadFaults.shift() ?? this.serveRange;
+    return handler(request);
+  };
+
+  serveRange: DownloadHandler = async ({url, headers}) => {
     const pack = [...this.packs.values()].find(
       candidate => getArchiveUrl(candidate) === url,
     );
@@ -55,6 +70,11 @@ export class EventCatalog {
     const body = pack.archive.slice(Number(first), Number(last) + 1);
     return {statusCode: 206, body};
   };
+
+  /** Serves `chunkCount` more downloads, and passes the next one to `handler`. */
+  interceptDownload(chunkCount: number, handler: DownloadHandler): void {
+    this.downloadFaults[chunkCount] = handler;
+  }
 
   /** Replaces any earlier version of the same event. */
   publishEvent(seed?: PackSeed): EventMap {

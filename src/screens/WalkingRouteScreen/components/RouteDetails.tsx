@@ -1,0 +1,98 @@
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Icon} from '@/components/Icon';
+import {Spinner} from '@/components/Spinner';
+import {Text} from '@/components/Text';
+import {getBearing} from '@/geo';
+import {useFormatDistance} from '@/hooks/useFormatDistance';
+import {useFormatOffset} from '@/hooks/useFormatOffset';
+import type {Route} from '@/routing';
+import {getSquareCenter} from '@/square';
+import type {LatLon} from '@/types/geo';
+
+import type {PanelProps} from '../types';
+import {MapsAppFallback} from './MapsAppFallback';
+import {PanelHeading} from './PanelHeading';
+import {RouteEnds} from './RouteEnds';
+
+export function RouteDetails({startState, plan, destination}: PanelProps) {
+  const {t} = useTranslation();
+  const {start} = startState;
+
+  function renderSummary() {
+    if (plan.route) {
+      return <RouteSummary route={plan.route} />;
+    }
+    if (plan.problem && start) {
+      return (
+        <StraightLineSummary
+          from={getSquareCenter(start.square)}
+          to={getSquareCenter(destination.square)}
+        />
+      );
+    }
+    return (
+      <View className="flex-row items-center gap-3">
+        <Spinner />
+        <Text variant="headline" className="shrink">
+          {t(
+            startState.canLocate && !start
+              ? 'route.locating'
+              : 'route.planning',
+          )}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <PanelHeading>{renderSummary()}</PanelHeading>
+      <RouteEnds
+        start={start}
+        destination={destination}
+        onChangeStart={() => startState.setIsChanging(true)}
+      />
+      {plan.problem && (
+        <MapsAppFallback problem={plan.problem} destination={destination} />
+      )}
+    </>
+  );
+}
+
+function RouteSummary({route}: {route: Route}) {
+  const {t} = useTranslation();
+  const formatDistance = useFormatDistance();
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+      <Text role="heading" variant="title">
+        {t('route.minutes', {minutes: route.minutes})}
+      </Text>
+      <Text tone="muted">{formatDistance(route.distanceM)}</Text>
+    </View>
+  );
+}
+
+function StraightLineSummary({from, to}: {from: LatLon; to: LatLon}) {
+  const {t} = useTranslation();
+  const formatOffset = useFormatOffset();
+  return (
+    <View className="flex-row items-center gap-3">
+      <View
+        className="h-11 w-11 items-center justify-center rounded-full bg-brand-tint"
+        style={{transform: [{rotate: `${getBearing(from, to)}deg`}]}}>
+        <Icon icon={Navigation2} tone="brand" />
+      </View>
+      <View className="flex-1">
+        <Text role="heading" variant="heading">
+          {formatOffset(from, to)}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {t('route.straightLine')}
+        </Text>
+      </View>
+    </View>
+  );
+}

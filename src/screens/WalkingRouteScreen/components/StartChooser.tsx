@@ -1,0 +1,68 @@
+import {useIsFocused} from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Text} from '@/components/Text';
+import {useBackButton} from '@/hooks/useBackButton';
+
+import type {PanelProps} from '../types';
+import {MapsAppFallback} from './MapsAppFallback';
+import {PanelHeading} from './PanelHeading';
+
+interface Props extends PanelProps {
+  /** Omitted when there is no facility or place to list. */
+  onList?: () => void;
+}
+
+export function StartChooser({startState, plan, destination, onList}: Props) {
+  const {t} = useTranslation();
+  const isFocused = useIsFocused();
+  const {start, canLocate, isLocating, startAtDevice} = startState;
+  const isOutsidePacks = plan.problem === 'outsidePacks';
+  const keepStart = () => startState.setIsChanging(false);
+  useBackButton(keepStart, start !== null && isFocused);
+
+  return (
+    <>
+      <PanelHeading onCancel={start ? keepStart : undefined}>
+        <Text role="heading" variant="heading">
+          {t('route.choose.title')}
+        </Text>
+        <Text variant="detail" tone="muted">
+          {t(isOutsidePacks ? 'route.choose.measureHint' : 'route.choose.hint')}
+        </Text>
+      </PanelHeading>
+      {(canLocate || onList) && (
+        <View className="flex-row flex-wrap gap-2">
+          {canLocate && (
+            <Button
+              icon={LocateFixed}
+              variant="tinted"
+              size="pill"
+              label={t('route.choose.myLocation')}
+              isLoading={isLocating}
+              onPress={startAtDevice}
+              className="grow"
+            />
+          )}
+          {onList && (
+            <Button
+              icon={List}
+              variant="tinted"
+              size="pill"
+              label={t('route.choose.list')}
+              onPress={onList}
+              className="grow"
+            />
+          )}
+        </View>
+      )}
+      {isOutsidePacks && !start && (
+        <MapsAppFallback problem="outsidePacks" destination={destination} />
+      )}
+    </>
+  );
+}
