@@ -1,2 +1,4 @@
+export {parseCoordinates} from './coordinates';
+export {extractMapLinks} from './mapLinks';
 export * from './resolveLocationQuery';
 export * from './textIndex';
