@@ -1,0 +1,22 @@
+const EXTENSION = /\.(\w+)$/;
+// eslint-disable-next-line no-control-regex -- control characters are invalid in file names
+const UNSAFE_CHARACTERS = /[\u0000-\u001f\s<>:"/\\|?*#%]+/g;
+/** At four bytes a character, this stays under the usual limit of 255 bytes. */
+const MAX_STEM_LENGTH = 50;
+
+/** Lower case, without the dot. Empty when `fileName` has none. */
+export function getExtension(fileName: string): string {
+  return EXTENSION.exec(fileName)?.[1]?.toLowerCase() ?? '';
+}
+
+export function removeExtension(fileName: string): string {
+  return fileName.replace(EXTENSION, '');
+}
+
+/** `title` as a file name without an extension that is valid on every system. */
+export function createFileStem(title: string): string {
+  const stem = Array.from(title.replace(UNSAFE_CHARACTERS, ' '))
+    .slice(0, MAX_STEM_LENGTH)
+    .join('');
+  return stem.replace(/^[ .]+|[ .]+$/g, '') || 'map';
+}

@@ -1,0 +1,90 @@
+import escape from 'lodash/escape';
+
+import {type ExportedPlace, formatDegrees} from './ExportedPlace';
+
+const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
+// eslint-disable-next-line no-control-regex -- XML 1.0 cannot represent these characters
+const FORBIDDEN_CHARACTERS =
+  /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
+/** A parser would turn these into line feeds. */
+const LINE_SEPARATORS = /[\r\u0085\u2028\u2029]/g;
+
+function escapeXml(text: string): string {
+  return escape(text)
+    .replace(FORBIDDEN_CHARACTERS, '')
+    .replace(LINE_SEPARATORS, character => `&#${character.charCodeAt(0)};`);
+}
+
+/** Empty when `text` is. */
+function formatElement(tagName: string, text: string): string {
+  return text && `<${tagName}>${escapeXml(text)}</${tagName}>`;
+}
+
+function formatWaypoint({
+  name,
+  note,
+  lat,
+  lon,
+  squareCode,
+}: ExportedPlace): string {
+  return [
+    `  <wpt lat="${formatDegrees(lat)}" lon="${formatDegrees(lon)}">`,
+    formatElement('name', name),
+    formatElement('desc', note),
+    `<extensions>${formatElement('squarely:address', squareCode)}</extensions>`,
+    '</wpt>',
+  ].join('');
+}
+
+export function formatGpx(
+  places: readonly ExportedPlace[],
+  title: string,
+): string {
+  return [
+    XML_DECLARATION,
+    '<gpx version="1.1" creator="Squarely" xmlns="http://www.topografix.com/GPX/1/1" xmlns:squarely="urn:squarely:gpx:1">',
+    `  <metadata>${formatElement('name', title)}</metadata>`,
+    ...places.map(formatWaypoint),
+    '</gpx>\n',
+  ].join('\n');
+}
+
+function formatData(name: string, value: string): string {
+  return (
+    value && `<Data name="${name}">${formatElement('value', value)}</Data>`
+  );
+}
+
+function formatPlacemark({
+  name,
+  note,
+  lat,
+  lon,
+  squareCode,
+}: ExportedPlace): string {
+  // Viewers render a description as HTML, so the exact note also goes in ExtendedData.
+  const noteHtml = escape(note).replace(/\n/g, '<br>');
+  return [
+    '    <Placemark>',
+    formatElement('name', name),
+    formatElement('description', noteHtml),
+    `<ExtendedData>${formatData('square_address', squareCode)}${formatData('note', note)}</ExtendedData>`,
+    `<Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>`,
+    '</Placemark>',
+  ].join('');
+}
+
+export function formatKml(
+  places: readonly ExportedPlace[],
+  title: string,
+): string {
+  return [
+    XML_DECLARATION,
+    '<kml xmlns="http://www.opengis.net/kml/2.2">',
+    '  <Document>',
+    `    ${formatElement('name', title)}`,
+    ...places.map(formatPlacemark),
+    '  </Document>',
+    '</kml>\n',
+  ].join('\n');
+}
