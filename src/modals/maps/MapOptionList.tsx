@@ -1,0 +1,61 @@
+import {Fragment, useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {PlaceMap} from '@/api/types';
+import {Button} from '@/components/Button';
+import {SearchField} from '@/components/SearchField';
+import {Text} from '@/components/Text';
+import {createTextIndex, searchTextIndex} from '@/search';
+
+// A sheet does not recycle rows, and a user can have 200 maps.
+const INITIAL_ROW_COUNT = 8;
+const PAGE_SIZE = 32;
+
+interface Props {
+  maps: PlaceMap[];
+  renderRow: (map: PlaceMap) => ReactNode;
+}
+
+/** The maps in a sheet. A long list gains a search field and paging. */
+export function MapOptionList({maps, renderRow}: Props) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const index = useMemo(
+    () => createTextIndex(maps, map => [map.title]),
+    [maps],
+  );
+  const hasQuery = query.trim() !== '';
+  const matches = hasQuery ? searchTextIndex(index, query, maps.length) : maps;
+
+  return (
+    <>
+      {(hasQuery || maps.length > INITIAL_ROW_COUNT) && (
+        <View className="px-gutter pb-2">
+          <SearchField
+            label={t('maps.options.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      {matches.slice(0, rowCount).map(map => (
+        <Fragment key={map.id}>{renderRow(map)}</Fragment>
+      ))}
+      {hasQuery && matches.length === 0 && (
+        <Text role="status" tone="muted" className="px-gutter py-5 text-center">
+          {t('maps.options.noMatch')}
+        </Text>
+      )}
+      {matches.length > rowCount && (
+        <Button
+          variant="plain"
+          size="pill"
+          label={t('maps.options.showMore')}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
