@@ -1,6 +1,7 @@
 import type {Feature, FeatureCollection, GeoJsonProperties} from 'geojson';
 
-import type {Bbox, LatLon} from '@/types/geo';
+import {getSquareBounds, getSquareCenter} from '@/square';
+import type {Bbox, LatLon, Square} from '@/types/geo';
 
 export function toLngLat({lat, lon}: LatLon): [lon: number, lat: number] {
   return [lon, lat];
@@ -21,6 +22,17 @@ export function createPointFeature(
     properties,
     geometry: {type: 'Point', coordinates: toLngLat(position)},
   };
+}
+
+export function createTopEdgeFeature(
+  square: Square,
+  properties: GeoJsonProperties,
+): Feature {
+  const [, , , north] = getSquareBounds(square);
+  return createPointFeature(
+    {...getSquareCenter(square), lat: north},
+    properties,
+  );
 }
 
 export function createLineFeature(

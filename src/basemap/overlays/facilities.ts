@@ -2,15 +2,19 @@ import type {ColorScheme} from '@/theme/tokens';
 import type {LatLon} from '@/types/geo';
 import type {MapOverlay} from '@/types/mapView';
 
-import {type FacilityPinCategory, getFacilitySprite} from '../assets';
-import {createFeatureCollection, createPointFeature} from '../geojson';
+import {
+  FACILITY_COLORS,
+  type FacilityPinCategory,
+  getFacilitySprite,
+} from '../assets';
+import {createFeatureCollection} from '../geojson';
 import {
   buildPinLabelLayer,
   buildPinLayer,
+  createPinFeature,
   matchId,
-  type PinProperties,
 } from './pinLayers';
-import {IS_POINT} from '../layers/expressions';
+import {buildPinSquaresOverlay} from './pinSquares';
 
 export const FACILITIES_OVERLAY_ID = 'facilities';
 
@@ -30,16 +34,6 @@ interface FacilitiesOptions {
   isDimmed?: boolean;
 }
 
-function createFacilityFeature(facility: FacilityPin) {
-  const properties: PinProperties = {
-    id: facility.id,
-    name: facility.name,
-    sprite: getFacilitySprite(facility.category),
-    badge: '',
-  };
-  return createPointFeature(facility, properties);
-}
-
 export function buildFacilitiesOverlay({
   facilities,
   scheme,
@@ -47,21 +41,44 @@ export function buildFacilitiesOverlay({
   isDimmed,
 }: FacilitiesOptions): MapOverlay {
   const isSelected = matchId(selectedId);
+  const labelOptions = {scheme, lat: facilities[0]?.lat};
+  const features = facilities.map(({id, name, category, ...position}) =>
+    createPinFeature(position, {
+      id,
+      name,
+      sprite: getFacilitySprite(category),
+      badge: '',
+    }),
+  );
   return {
     id: FACILITIES_OVERLAY_ID,
     slot: 'pins',
     isPressable: true,
-    data: createFeatureCollection(facilities.map(createFacilityFeature)),
+    data: createFeatureCollection(features),
     layers: [
       buildPinLabelLayer(
         'facility-label',
-        isDimmed ? isSelected : IS_POINT,
-        scheme,
+        isDimmed ? matchId(null) : ['!', isSelected],
+        labelOptions,
       ),
+      buildPinLabelLayer('selected-facility-label', isSelected, {
+        ...labelOptions,
+        isSelected: true,
+      }),
       buildPinLayer('facility-pin', ['!', isSelected], {
         opacity: isDimmed ? DIMMED_OPACITY : 1,
       }),
       buildPinLayer('selected-facility-pin', isSelected, {isSelected: true}),
+    ],
+    children: [
+      buildPinSquaresOverlay(
+        'facility-squares',
+        facilities.map(facility => ({
+          ...facility,
+          color: FACILITY_COLORS[facility.category],
+        })),
+        scheme,
+      ),
     ],
   };
 }

@@ -10,6 +10,7 @@ import {
   createBboxFeature,
   createFeatureCollection,
   createPointFeature,
+  createTopEdgeFeature,
 } from '../geojson';
 import {IS_POINT} from '../layers/expressions';
 
@@ -85,13 +86,7 @@ function buildPingLabelsOverlay(
 ): MapOverlay {
   const features = pings
     .filter(ping => ping.label)
-    .map(({id, square, label}) => {
-      const [, , , north] = getSquareBounds(square);
-      return createPointFeature(
-        {...getSquareCenter(square), lat: north},
-        {id, label},
-      );
-    });
+    .map(({id, square, label}) => createTopEdgeFeature(square, {id, label}));
   return {
     id: 'ping-labels',
     slot: 'top',

@@ -1,7 +1,7 @@
 import {featureFilter} from '@maplibre/maplibre-gl-style-spec';
 
 import {offsetPosition} from '@/geo';
-import {getSquareAt} from '@/square';
+import {getSquareAt, getSquareBounds} from '@/square';
 
 import {
   buildFacilitiesOverlay,
@@ -50,6 +50,17 @@ describe('places', () => {
     expect(getDrawnFeatures(overlay, 'place-pin')).toMatchObject([expected]);
   });
 
+  test('stands a pin on the top edge of its square', () => {
+    const [west, , east, north] = getSquareBounds(getSquareAt(GATE));
+
+    const {data} = buildPlacesOverlay({pins: [GATE], color: 'teal', scheme});
+
+    expect(data.features[0].geometry.coordinates).toEqual([
+      expect.closeTo((west + east) / 2, 9),
+      north,
+    ]);
+  });
+
   test('draws the selected place only as the large pin', () => {
     const overlay = buildPlacesOverlay({
       pins: [GATE, WELL],
@@ -80,7 +91,8 @@ test('names only the selected facility when the others are dimmed', () => {
     isDimmed: true,
   });
 
-  expect(getDrawnFeatures(overlay, 'facility-label')).toMatchObject([
+  expect(getDrawnFeatures(overlay, 'facility-label')).toEqual([]);
+  expect(getDrawnFeatures(overlay, 'selected-facility-label')).toMatchObject([
     {name: 'Well'},
   ]);
 });

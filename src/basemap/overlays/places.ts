@@ -1,6 +1,5 @@
 import type {ExpressionSpecification} from '@maplibre/maplibre-gl-style-spec';
 
-import {getSquareAt, getSquareBounds} from '@/square';
 import {type ColorScheme, MAP_COLORS, ON_MAP_COLOR} from '@/theme/tokens';
 import type {LatLon} from '@/types/geo';
 import type {MapOverlay, OverlayLayer} from '@/types/mapView';
@@ -11,18 +10,14 @@ import {
   type MapColorName,
   type PinVariant,
 } from '../assets';
-import {getSquareWidth, MAX_ZOOM} from '../camera';
-import {
-  createBboxFeature,
-  createFeatureCollection,
-  createPointFeature,
-} from '../geojson';
+import {createFeatureCollection} from '../geojson';
 import {
   buildPinLabelLayer,
   buildPinLayer,
+  createPinFeature,
   matchId,
-  type PinProperties,
 } from './pinLayers';
+import {buildPinSquaresOverlay} from './pinSquares';
 
 export const PLACES_OVERLAY_ID = 'places';
 
@@ -31,7 +26,6 @@ export const MAX_CLUSTER_SIZE = 2000;
 
 const CLUSTER_OPTIONS = {radius: 40, maxZoom: 17};
 const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
-const SQUARE_OUTLINE_MIN_ZOOM = 17.3;
 
 export interface PlacePin extends LatLon {
   id: string;
@@ -55,28 +49,13 @@ function getPinVariant({number, isLocked}: PlacePin): PinVariant {
   return isLocked ? 'lock' : 'bookmark';
 }
 
-function createPinFeature(pin: PlacePin, color: MapColorName) {
-  const properties: PinProperties = {
+function createPlaceFeature(pin: PlacePin, color: MapColorName) {
+  return createPinFeature(pin, {
     id: pin.id,
     name: pin.name,
     sprite: getPlaceSprite(color, getPinVariant(pin)),
     badge: String(pin.number ?? ''),
-  };
-  return createPointFeature(pin, properties);
-}
-
-/** Keeps a label below its place's square, which doubles in size with each zoom level. */
-function getLabelTranslation(lat: number): ExpressionSpecification {
-  const maxOffset = Math.round(getSquareWidth(lat, MAX_ZOOM) / 2);
-  return [
-    'interpolate',
-    ['exponential', 2],
-    ['zoom'],
-    16,
-    ['literal', [0, 0]],
-    MAX_ZOOM,
-    ['literal', [0, maxOffset]],
-  ];
+  });
 }
 
 function buildClusterLayers({pins, color}: PlacesOptions): OverlayLayer[] {
@@ -133,32 +112,6 @@ function buildClusterLayers({pins, color}: PlacesOptions): OverlayLayer[] {
   ];
 }
 
-function buildSquaresOverlay({pins, color, scheme}: PlacesOptions): MapOverlay {
-  const outlineColor = scheme === 'dark' ? ON_MAP_COLOR : MAP_COLORS[color];
-  return {
-    id: 'place-squares',
-    slot: 'ground',
-    data: createFeatureCollection(
-      pins.map(pin => createBboxFeature(getSquareBounds(getSquareAt(pin)))),
-    ),
-    layers: [
-      {
-        id: 'place-square-fill',
-        type: 'fill',
-        minzoom: SQUARE_OUTLINE_MIN_ZOOM,
-        paint: {'fill-color': MAP_COLORS[color], 'fill-opacity': 0.25},
-      },
-      {
-        id: 'place-square-outline',
-        type: 'line',
-        minzoom: SQUARE_OUTLINE_MIN_ZOOM,
-        layout: {'line-join': 'round'},
-        paint: {'line-color': outlineColor, 'line-width': 2},
-      },
-    ],
-  };
-}
-
 /** A source of its own, so that no cluster hides the selected pin. */
 function buildSelectedOverlay({
   pins,
@@ -171,7 +124,7 @@ function buildSelectedOverlay({
     slot: 'top',
     isPressable: true,
     data: createFeatureCollection(
-      selectedPins.map(pin => createPinFeature(pin, color)),
+      selectedPins.map(pin => createPlaceFeature(pin, color)),
     ),
     layers: [
       buildPinLayer('selected-place-pin', matchId(selectedId), {
@@ -183,7 +136,7 @@ function buildSelectedOverlay({
 
 export function buildPlacesOverlay(options: PlacesOptions): MapOverlay {
   const {pins, color, scheme, selectedId} = options;
-  const labelTranslation = getLabelTranslation(pins[0]?.lat ?? 0);
+  const labelOptions = {scheme, lat: pins[0]?.lat};
   const isUnselectedPin: ExpressionSpecification = [
     'all',
     ['!', IS_CLUSTER],
@@ -195,24 +148,24 @@ export function buildPlacesOverlay(options: PlacesOptions): MapOverlay {
     isPressable: true,
     cluster: CLUSTER_OPTIONS,
     data: createFeatureCollection(
-      pins.map(pin => createPinFeature(pin, color)),
+      pins.map(pin => createPlaceFeature(pin, color)),
     ),
     layers: [
-      buildPinLabelLayer(
-        'place-label',
-        isUnselectedPin,
-        scheme,
-        labelTranslation,
-      ),
-      buildPinLabelLayer(
-        'selected-place-label',
-        matchId(selectedId),
-        scheme,
-        labelTranslation,
-      ),
+      buildPinLabelLayer('place-label', isUnselectedPin, labelOptions),
+      buildPinLabelLayer('selected-place-label', matchId(selectedId), {
+        ...labelOptions,
+        isSelected: true,
+      }),
       ...buildClusterLayers(options),
       buildPinLayer('place-pin', isUnselectedPin),
     ],
-    children: [buildSquaresOverlay(options), buildSelectedOverlay(options)],
+    children: [
+      buildPinSquaresOverlay(
+        'place-squares',
+        pins.map(pin => ({...pin, color})),
+        scheme,
+      ),
+      buildSelectedOverlay(options),
+    ],
   };
 }

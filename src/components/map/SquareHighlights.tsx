@@ -73,7 +73,7 @@ function Selection({colors, ...shape}: SquareProps & {colors: ThemeColors}) {
       <SquareShape
         {...shape}
         color={colors.selection}
-        outset={13}
+        outset={11}
         progress={progress}
         opacity={0.35}
       />
