@@ -1,0 +1,111 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Place, PlaceMap} from '@/api/types';
+import {CheckMark} from '@/components/CheckMark';
+import {ListRow} from '@/components/ListRow';
+import {PlaceTile} from '@/components/place/PlaceTile';
+import {UnsyncedTag} from '@/components/place/UnsyncedTag';
+import {VisibilityTag} from '@/components/place/VisibilityTag';
+import {Text} from '@/components/Text';
+import {getDistanceM} from '@/geo';
+import {useFormatDistance} from '@/hooks/useFormatDistance';
+import {useOtherOwnerName} from '@/hooks/useOtherOwnerName';
+import {useShowOnMap} from '@/hooks/useShowOnMap';
+import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
+import {getSharedVisibility} from '@/sync';
+import type {LatLon} from '@/types/geo';
+
+import {VisibilityToggle} from './VisibilityToggle';
+import type {PlaceSelection} from '../usePlaceSelection';
+
+interface Props {
+  place: Place;
+  map: PlaceMap;
+  selection: PlaceSelection;
+  /** Shows the distance from this position. */
+  distanceOrigin: LatLon | undefined;
+}
+
+export function PlaceRow({place, map, selection, distanceOrigin}: Props) {
+  const {t} = useTranslation();
+  const {showPlace} = useShowOnMap();
+  const ownerName = useOtherOwnerName(place);
+  const isOwn = ownerName === undefined;
+  const sharedVisibility = isOwn ? getSharedVisibility(map) : undefined;
+  const subtitle = <Subtitle place={place} distanceOrigin={distanceOrigin} />;
+  const ownerLabel = !isOwn && (
+    <Text
+      aria-label={t('maps.detail.addedBy', {name: ownerName})}
+      variant="detail"
+      tone="muted"
+      numberOfLines={1}
+      className="max-w-20">
+      {ownerName}
+    </Text>
+  );
+
+  if (selection.isSelecting) {
+    const isSelected = selection.isSelected(place);
+    return (
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        className={isSelected ? 'bg-brand-tint' : 'bg-surface'}
+        leading={
+          <View className="h-11 w-11 items-center justify-center">
+            <CheckMark isChecked={isSelected} />
+          </View>
+        }
+        title={place.name}
+        subtitle={subtitle}
+        trailing={
+          sharedVisibility ? (
+            <VisibilityTag visibility={place.visibility} />
+          ) : (
+            ownerLabel
+          )
+        }
+        onPress={() => selection.togglePlace(place)}
+        // Without it, releasing the long press that began the selection counts as a press.
+        onLongPress={() => selection.togglePlace(place)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      className="bg-surface"
+      leading={<PlaceTile place={place} map={map} />}
+      title={place.name}
+      subtitle={subtitle}
+      trailing={ownerLabel}
+      actions={
+        sharedVisibility && (
+          <VisibilityToggle place={place} sharedVisibility={sharedVisibility} />
+        )
+      }
+      onPress={() => showPlace(place)}
+      onLongPress={() => selection.togglePlace(place)}
+    />
+  );
+}
+
+function Subtitle({
+  place,
+  distanceOrigin,
+}: Pick<Props, 'place' | 'distanceOrigin'>) {
+  const formatDistance = useFormatDistance();
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+      {distanceOrigin && (
+        <Text variant="label" tone="muted">
+          {formatDistance(getDistanceM(distanceOrigin, place))}
+        </Text>
+      )}
+      <Text variant="detail" tone="muted" className="shrink">
+        {formatShortAddress(getSquareAddress(getSquareAt(place)))}
+      </Text>
+      <UnsyncedTag id={place.id} />
+    </View>
+  );
+}
