@@ -1,4 +1,7 @@
+import {deleteEvent, withdrawEvent} from '@/api/curator';
+
 import {createEmail} from './fixtures';
+import type {Phone} from './Phone';
 import {E2E_PORT_OFFSET, E2E_PORTS} from './stack';
 import {ApiUser} from '../../dev/seed/ApiUser';
 import {grantCuratorRole} from '../../dev/seed/events';
@@ -13,4 +16,31 @@ export async function createCurator(): Promise<ApiUser> {
   );
   await grantCuratorRole(email, environment);
   return ApiUser.signIn(E2E_PORTS, email, 'Kaisa');
+}
+
+/** Every account sees every event, so a test removes those that it created. */
+export async function removeEvent(
+  {client}: ApiUser,
+  eventId: string,
+): Promise<void> {
+  await withdrawEvent(client, eventId);
+  await deleteEvent(client, eventId);
+}
+
+export async function openCuratorEvents(phone: Phone): Promise<void> {
+  await phone.press('Settings');
+  await phone.press('Curate events');
+}
+
+export async function pickFile(
+  phone: Phone,
+  buttonName: string,
+  name: string,
+  buffer: Buffer,
+): Promise<void> {
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.press(buttonName);
+  await (
+    await fileChooser
+  ).setFiles({name, buffer, mimeType: 'application/octet-stream'});
 }

@@ -1,6 +1,7 @@
 import type {Bbox} from '@/types/geo';
 
 import type {ApiClient} from './client';
+import type {Facility} from './events';
 import type {Schemas} from './types';
 
 export const MAX_EVENT_TITLE_LENGTH = 60;
@@ -14,7 +15,6 @@ export const MAX_COVER_BYTES = 15_000_000;
 const EVENTS_URL = '/curator/events';
 const UPLOAD_TIMEOUT_MS = 180_000;
 
-type Facility = Schemas['Facility'];
 /** The generated types have `bbox` as an array of any length. */
 type WithBbox<Schema> = Omit<Schema, 'bbox'> & {bbox: Bbox};
 

@@ -19,7 +19,7 @@ import {
   type CuratorEvent,
   type EventDetails,
 } from '@/api/curator';
-import type {Schemas} from '@/api/types';
+import type {Facility} from '@/api/events';
 import {getBboxCenter, getBboxOfPoints, getDistanceM} from '@/geo';
 import type {LatLon} from '@/types/geo';
 
@@ -31,7 +31,7 @@ const BUILD_POLL_INTERVAL_MS = 250;
 export interface EventSeed extends EventDetails {
   /** The name of an SVG file in covers/. */
   coverFileName?: string;
-  facilities?: Omit<Schemas['Facility'], 'id'>[];
+  facilities?: Omit<Facility, 'id'>[];
   drawnPaths?: LatLon[][];
   /** Closes the existing path whose center is nearest to this position. */
   closedPathCenter?: LatLon;

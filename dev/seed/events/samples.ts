@@ -1,18 +1,13 @@
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone';
-import utc from 'dayjs/plugin/utc';
+import moment from 'moment-timezone';
 
-import type {Schemas} from '@/api/types';
+import type {FacilityCategory} from '@/api/events';
 
 import type {EventSeed} from './publishing';
-
-dayjs.extend(utc);
-dayjs.extend(timezone);
 
 const TIME_ZONE = 'Europe/Helsinki';
 
 type FacilityRow = [
-  category: Schemas['FacilityCategory'],
+  category: FacilityCategory,
   name: string,
   lat: number,
   lon: number,
@@ -23,10 +18,11 @@ function convertFacilityRows(rows: FacilityRow[]) {
 }
 
 function getTimestamp(daysFromToday: number, time: string): string {
-  const day = dayjs().tz(TIME_ZONE).add(daysFromToday, 'day');
-  return dayjs
-    .tz(`${day.format('YYYY-MM-DD')} ${time}`, TIME_ZONE)
-    .toISOString();
+  const date = moment
+    .tz(TIME_ZONE)
+    .add(daysFromToday, 'days')
+    .format('YYYY-MM-DD');
+  return moment.tz(`${date} ${time}`, TIME_ZONE).toISOString();
 }
 
 export const FESTIVAL = {
@@ -55,7 +51,7 @@ export const FESTIVAL = {
     ['exit', 'Metro gate', 60.17312, 24.94728],
     ['exit', 'Bayside gate', 60.17708, 24.94192],
   ]),
-  // A trackway across the field, and the backstage lane behind the main stage.
+  // A trackway across the field.
   drawnPaths: [
     [
       {lat: 60.17502, lon: 24.94236},
@@ -63,6 +59,7 @@ export const FESTIVAL = {
       {lat: 60.17492, lon: 24.9442},
     ],
   ],
+  // The lane behind the main stage.
   closedPathCenter: {lat: 60.17645, lon: 24.9423},
 } satisfies EventSeed;
 

@@ -1,0 +1,64 @@
+import {FlashList} from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {EmptyState} from '@/components/EmptyState';
+import {SearchField} from '@/components/SearchField';
+import {createTextIndex, searchTextIndex} from '@/search';
+
+interface Props<Item> {
+  searchLabel: string;
+  items: Item[];
+  renderItem: (item: Item) => ReactElement;
+}
+
+export interface SearchableItem {
+  id: string;
+  /** The name first. */
+  searchTexts: string[];
+}
+
+export function SearchableList<Item extends SearchableItem>({
+  searchLabel,
+  items,
+  renderItem,
+}: Props<Item>) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const index = useMemo(
+    () =>
+      isSearching ? createTextIndex(items, item => item.searchTexts) : null,
+    [items, isSearching],
+  );
+
+  return (
+    <>
+      <View className="px-4 pb-2">
+        <SearchField
+          label={searchLabel}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        // A new query starts at the top of its results.
+        key={query}
+        data={index ? searchTextIndex(index, query, items.length) : items}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => renderItem(item)}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('curator.noMatch.title')}
+            message={t('curator.noMatch.message')}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import {FlashList} from '@shopify/flash-list';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {CuratorEvent} from '@/api/curator';
+import {CheckMark} from '@/components/CheckMark';
+import {IconTile} from '@/components/IconTile';
+import {ListRow} from '@/components/ListRow';
+import {Notice} from '@/components/Notice';
+import {Text} from '@/components/Text';
+import {isInBbox} from '@/geo';
+
+import {MapHeaderFrame} from '../../CuratorEventScreen/components/MapHeaderFrame';
+import {mergePaths} from '../../CuratorEventScreen/eventPaths';
+import {hasCategory, type EventContents, type ImportPlan} from '../importPlan';
+import {useImportRows} from '../useImportRows';
+import {ImportFooter} from './ImportFooter';
+import {ImportNotes} from './ImportNotes';
+import {ImportRowItem} from './ImportRowItem';
+import {AdjustmentList} from '../../ImportPlacesScreen/components/AdjustmentList';
+import {UnresolvedRow} from '../../ImportPlacesScreen/components/UnresolvedRow';
+import {useFoundSquares} from '../../ImportPlacesScreen/useFoundSquares';
+
+interface Props {
+  event: CuratorEvent;
+  currentContents: EventContents;
+  fileName: string;
+  plan: ImportPlan;
+}
+
+export function ImportPreview({event, currentContents, fileName, plan}: Props) {
+  const {t} = useTranslation();
+  const {foundSquares, findRow} = useFoundSquares(plan.file);
+  const {rows, chooseCategory, hasChoices} = useImportRows(plan, foundSquares);
+  const [includesPaths, setIncludesPaths] = useState(true);
+  const facilities = useMemo(() => rows.filter(hasCategory), [rows]);
+  const paths = useMemo(
+    () => (includesPaths ? plan.paths : []),
+    [includesPaths, plan.paths],
+  );
+  const mapPaths = useMemo(() => mergePaths(paths, []), [paths]);
+  const excludedRows = rows.filter(row => row.category === null);
+  const {places, unresolved, lines} = plan.file;
+  const unresolvedRows = unresolved
+    .map((place, index) => ({place, index}))
+    .filter(({index}) => !foundSquares.has(index));
+
+  const header = (
+    <>
+      <View className="gap-2 px-gutter pb-2 pt-5">
+        <View className="gap-0.5 pb-1">
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {fileName}
+          </Text>
+          <Text variant="detail" tone="muted">
+            {t('curator.import.pointCount', {
+              count: places.length + unresolved.length,
+            })}
+            {' · '}
+            {t('curator.import.lineCount', {count: lines.length})}
+          </Text>
+        </View>
+        {excludedRows.length > 0 && (
+          <Notice
+            icon={TriangleAlert}
+            variant="warning"
+            message={t('curator.import.excluded', {count: excludedRows.length})}
+            action={{
+              label: t('curator.import.setAll'),
+              onPress: () =>
+                chooseCategory(t('curator.facilities.category'), excludedRows),
+            }}
+          />
+        )}
+        <ImportNotes plan={plan} bbox={event.bbox} />
+      </View>
+      {/* Here tracks are imported, and notes are not. */}
+      <AdjustmentList
+        file={{...plan.file, trackCount: 0, shortenedNoteCount: 0}}
+        unresolvedCount={unresolvedRows.length}
+      />
+      {plan.paths.length > 0 && (
+        <ListRow
+          role="checkbox"
+          aria-checked={includesPaths}
+          leading={<IconTile icon={PenLine} tone="brand" />}
+          title={t('curator.pathCount', {count: plan.paths.length})}
+          subtitle={t('curator.import.pathsHint')}
+          trailing={<CheckMark isChecked={includesPaths} />}
+          onPress={() => setIncludesPaths(!includesPaths)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <MapHeaderFrame content={{event, facilities, paths: mapPaths}}>
+      <FlashList
+        data={[...unresolvedRows, ...rows]}
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={header}
+        renderItem={({item}) =>
+          'id' in item ? (
+            <ImportRowItem
+              row={item}
+              isInArea={isInBbox(item, event.bbox)}
+              onPress={() => chooseCategory(item.name, [item])}
+            />
+          ) : (
+            <UnresolvedRow
+              place={item.place}
+              foundSquare={undefined}
+              onFind={() => findRow(item.index)}
+            />
+          )
+        }
+      />
+      <ImportFooter
+        eventId={event.id}
+        currentContents={currentContents}
+        newContents={{facilities, paths}}
+        hasUnsavedInput={hasChoices || foundSquares.size > 0}
+      />
+    </MapHeaderFrame>
+  );
+}

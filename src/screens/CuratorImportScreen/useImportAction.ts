@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  addDrawnPaths,
+  addFacilities,
+  removeDrawnPath,
+  removeFacility,
+} from '@/api/curator';
+import {showToast} from '@/components/showToast';
+
+import {batchPaths, type EventContents} from './importPlan';
+import {useEventAction} from '../CuratorEventScreen/useEventAction';
+
+/** Returns a function that gives "3 facilities", "1 path" or both. */
+export function useDescribeContents(): (contents: EventContents) => string {
+  const {t} = useTranslation();
+  return contents => {
+    const facilities = t('curator.facilityCount', {
+      count: contents.facilities.length,
+    });
+    const paths = t('curator.pathCount', {count: contents.paths.length});
+    if (contents.paths.length === 0) {
+      return facilities;
+    }
+    return contents.facilities.length === 0
+      ? paths
+      : t('curator.import.both', {facilities, paths});
+  };
+}
+
+export function useImportAction(eventId: string, onSuccess: () => void) {
+  const {t} = useTranslation();
+  const describeContents = useDescribeContents();
+  const undo = useEventAction(
+    ['facilities', 'paths'],
+    async (client, {facilities, paths}: EventContents) => {
+      for (const {id} of facilities) {
+        await removeFacility(client, eventId, id);
+      }
+      for (const {id} of paths) {
+        await removeDrawnPath(client, eventId, id);
+      }
+    },
+    () => showToast(t('curator.import.undone')),
+  );
+  return useEventAction(
+    ['facilities', 'paths'],
+    async (client, {facilities, paths}: EventContents) => {
+      await addFacilities(client, eventId, facilities);
+      for (const batch of batchPaths(paths)) {
+        await addDrawnPaths(client, eventId, batch);
+      }
+    },
+    contents => {
+      onSuccess();
+      showToast(
+        t('curator.import.done', {contents: describeContents(contents)}),
+        {
+          label: t('common.undo'),
+          onPress: () => undo.mutate(contents),
+        },
+      );
+    },
+  );
+}
