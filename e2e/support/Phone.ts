@@ -75,6 +75,7 @@ export class Phone {
   }
 
   async tapMap({lat, lon}: LatLon): Promise<void> {
+    await expect(this.map).toBeVisible();
     await this.waitForMap();
     const point = await this.map.evaluate(
       (element: MapElement, position) => {

@@ -10,6 +10,8 @@ export const MAX_INTRODUCTION_LENGTH = 280;
 export const MAX_PLACE_NAME_LENGTH = 80;
 export const MAX_PLACE_NOTE_LENGTH = 500;
 export const MAX_PING_MESSAGE_LENGTH = 60;
+export const MAX_REPORT_DETAILS_LENGTH = 500;
+export const MAX_SEARCH_TEXT_LENGTH = 200;
 
 /** Length as the server counts it: Unicode code points, after trimming. */
 export function countCharacters(text: string): number {

@@ -15,7 +15,7 @@ export type RouteParams = CuratorRouteParams & {
     eventId?: string;
     initialText?: string;
     /** The screen that gets the result as `foundSquareCode`, instead of the map. */
-    returnsTo?: 'ImportPlaces';
+    returnsTo?: 'ImportPlaces' | 'CuratorImport' | 'CuratorArea';
   };
   DrillPicker: {mapCenter: LatLon};
   SpokenAddress: {squareCode: string; name?: string};

@@ -11,7 +11,7 @@ import type {Square} from '@/types/geo';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 
-const ARROWS = [
+export const ARROWS = [
   {direction: 'west', icon: ArrowLeft},
   {direction: 'north', icon: ArrowUp},
   {direction: 'south', icon: ArrowDown},

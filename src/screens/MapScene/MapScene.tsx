@@ -10,15 +10,17 @@ import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasProps, PressedFeature} from '@/components/map/types';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
+import {useActivePings} from '@/hooks/usePings';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
 import {useSession} from '@/hooks/useSession';
 import {SquareSheet} from '@/modals/SquareSheet/SquareSheet';
-import {encodeSquareCode, getSquareAt} from '@/square';
+import {encodeSquareCode, getSquareAt, isSameSquare} from '@/square';
 import type {LatLon, Square} from '@/types/geo';
 
 import {MapControls} from './components/MapControls';
-import {PingCards} from './pings/PingCards';
-import {PingEdgeMarkers} from './pings/PingEdgeMarkers';
+import {PingCard} from './pings/PingCard';
+import {PingEdgeMarker} from './pings/PingEdgeMarker';
+import {PingSummary} from './pings/PingSummary';
 import {usePingMarkers} from './pings/usePingMarkers';
 import type {MapSceneState} from './useMapScene';
 
@@ -63,7 +65,11 @@ export function MapScene({
   const setMapCenter = useSetAtom(mapCenterAtom);
   const activeMap = useActiveMap();
   const placesOverlay = usePlacesOverlay(activeMap, scene.highlightedPlaceId);
-  const pings = usePingMarkers();
+  const pings = useActivePings();
+  const pingMarkers = usePingMarkers(pings);
+  const selectedPing = pings.find(
+    ping => selection && isSameSquare(ping.square, selection.square),
+  );
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -101,7 +107,7 @@ export function MapScene({
         ref={mapRef}
         overlays={[...overlays, placesOverlay]}
         selectedSquare={selection?.square}
-        pings={pings}
+        pings={pingMarkers}
         padding={
           selection
             ? {top: insets.top, bottom: sheetHeight}
@@ -114,7 +120,14 @@ export function MapScene({
           onCameraIdle?.(camera);
         }}
         {...canvasProps}>
-        {!selection && <PingEdgeMarkers scene={scene} />}
+        {!selection &&
+          pings.map(({id, square}) => (
+            <PingEdgeMarker
+              key={id}
+              square={square}
+              onPress={() => scene.selectSquare({square})}
+            />
+          ))}
       </MapCanvas>
       {!selection && (
         <View pointerEvents="box-none" className="absolute inset-0">
@@ -132,7 +145,7 @@ export function MapScene({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             className="gap-2"
             style={{paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_INSET)}}>
-            <PingCards scene={scene} />
+            <PingCard scene={scene} pings={pings} />
             {footer}
           </View>
         </View>
@@ -140,7 +153,13 @@ export function MapScene({
       {selection && isFocused && !hasOpenSheet && (
         <SquareSheet
           selection={selection}
-          heading={sheetHeading}
+          heading={
+            selectedPing ? (
+              <PingSummary isHeading ping={selectedPing} />
+            ) : (
+              sheetHeading
+            )
+          }
           onSelect={scene.selectSquare}
           onPing={composePing}
           onWalk={scene.walkTo}

@@ -1,3 +1,96 @@
-export function PingComposerScreen() {
-  return null;
+import {useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {getSquareZoom} from '@/basemap';
+import {BottomPanel} from '@/components/BottomPanel';
+import {
+  FLOATING_HEADER_HEIGHT,
+  FloatingHeader,
+} from '@/components/FloatingHeader';
+import {MapCanvas} from '@/components/map/MapCanvas';
+import type {MapCanvasHandle} from '@/components/map/types';
+import {useActiveMap} from '@/hooks/useActiveMap';
+import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
+import {useMapSource} from '@/hooks/useMapSource';
+import {useInstalledPack} from '@/hooks/usePacks';
+import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
+import {useSession} from '@/hooks/useSession';
+import {decodeSquareCode, getSquareAt, getSquareCenter} from '@/square';
+import type {Square} from '@/types/geo';
+import type {ScreenProps} from '@/types/navigation';
+
+import {ComposerSteps} from './components/ComposerSteps';
+
+const CHOOSING_ZOOM = 17;
+
+export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
+  const {mapCenter, squareCode, eventId} = route.params;
+  const {t} = useTranslation();
+  const topInset = useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT;
+  const {pingOutbox} = useSession();
+  const mapRef = useRef<MapCanvasHandle>(null);
+  const mapSource = useMapSource(mapCenter);
+  const placesOverlay = usePlacesOverlay(useActiveMap());
+  const facilitiesOverlay = useFacilitiesOverlay(
+    useInstalledPack(eventId)?.manifest.facilities,
+  );
+  const [sentMapId, setSentMapId] = useState<string>();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const [square, setSquare] = useState(() =>
+    squareCode ? decodeSquareCode(squareCode) : null,
+  );
+  const draftPings = useMemo(
+    () => (square ? [{id: 'draft', square}] : []),
+    [square],
+  );
+
+  function selectSquare(nextSquare: Square) {
+    if (!sentMapId) {
+      setSquare(nextSquare);
+      mapRef.current?.showSquare(nextSquare);
+    }
+  }
+
+  return (
+    <View className="flex-1">
+      <MapCanvas
+        ref={mapRef}
+        {...mapSource}
+        initialView={
+          square
+            ? {
+                center: getSquareCenter(square),
+                zoom: getSquareZoom(mapCenter.lat),
+              }
+            : {center: mapCenter, zoom: CHOOSING_ZOOM}
+        }
+        accessibilityLabel={t('home.map')}
+        overlays={[facilitiesOverlay, placesOverlay]}
+        pings={draftPings}
+        padding={{top: topInset, bottom: panelHeight}}
+        onPress={position => selectSquare(getSquareAt(position))}
+      />
+      <FloatingHeader dismissKind="close" />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[StyleSheet.absoluteFill, {paddingTop: topInset}]}>
+        <BottomPanel className="mt-auto" onHeightChange={setPanelHeight}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            className="grow-0">
+            <ComposerSteps
+              square={square}
+              sentMapId={sentMapId}
+              onSend={draft => setSentMapId(pingOutbox.send(draft).mapId)}
+            />
+          </ScrollView>
+        </BottomPanel>
+      </KeyboardAvoidingView>
+    </View>
+  );
 }

@@ -20,6 +20,7 @@ import {useAccount} from '@/hooks/useSession';
 import {useExport} from '@/modals/export/useExport';
 import type {ScreenProps} from '@/types/navigation';
 
+import {NotificationsRow} from './components/NotificationsRow';
 import {OfflineStorageSection} from './components/OfflineStorageSection';
 import {useSignOut} from './useSignOut';
 
@@ -81,6 +82,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
       />
 
       <SectionHeading title={t('settings.account')} />
+      <NotificationsRow />
       <ListRow
         leading={<IconTile icon={LogOut} />}
         title={t('settings.signOut.action')}

@@ -1,0 +1,7 @@
+import {createStoredAtom, deviceStorageAtom} from './storage';
+
+export const hasOfferedNotificationsAtom = createStoredAtom(
+  deviceStorageAtom,
+  'hasOfferedNotifications',
+  false,
+);

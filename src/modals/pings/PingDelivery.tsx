@@ -1,0 +1,105 @@
+import Check from 'lucide-react-native/icons/check';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Radio from 'lucide-react-native/icons/radio';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {IconTile} from '@/components/IconTile';
+import {Notice} from '@/components/Notice';
+import {useMap} from '@/hooks/useLocalStore';
+import {useOutgoingPings} from '@/hooks/usePings';
+import {useServices} from '@/hooks/useServices';
+import {useSession} from '@/hooks/useSession';
+import {useSquareOfCode} from '@/hooks/useSquareOfCode';
+import type {OutgoingPing} from '@/sync';
+
+import {buildSquareText} from '../share/squareText';
+import {SheetHeading} from '../SheetHeading';
+
+const STATUS_TILES = {
+  sending: {icon: Radio, tone: 'ping'},
+  sent: {icon: Check, tone: 'success'},
+  notSent: {icon: TriangleAlert, tone: 'danger'},
+} as const;
+
+export function DeliveryTile({status}: Pick<OutgoingPing, 'status'>) {
+  return <IconTile {...STATUS_TILES[status]} />;
+}
+
+interface Props {
+  mapId: string;
+  onClose: () => void;
+}
+
+/** The live state of the user's latest ping to `mapId`, and what they can do next. */
+export function PingDelivery({mapId, onClose}: Props) {
+  const {t} = useTranslation();
+  const {pingOutbox} = useSession();
+  const mapTitle = useMap(mapId)?.title ?? '';
+  const ping = useOutgoingPings().find(outgoing => outgoing.mapId === mapId);
+
+  if (!ping) {
+    return null;
+  }
+  const {status, errorCode} = ping;
+  return (
+    <View aria-live="polite">
+      <SheetHeading
+        tile={<DeliveryTile status={status} />}
+        title={t(`pings.delivery.${status}.title`)}
+        message={t(`pings.delivery.${status}.message`, {
+          title: mapTitle,
+          minutes: ping.durationMinutes,
+        })}
+      />
+      <View className="gap-2 px-gutter">
+        {status === 'sent' && (
+          <Notice className="mb-2" message={t('pings.delivery.reach')} />
+        )}
+        {status === 'notSent' && errorCode && errorCode !== 'no_connection' && (
+          <Notice variant="danger" message={t(`errors.${errorCode}`)} />
+        )}
+        {(status === 'notSent' || errorCode) && (
+          <ShareAsTextButton ping={ping} />
+        )}
+        <View className="flex-row gap-2">
+          <Button
+            variant="secondary"
+            className="flex-1 px-2"
+            label={t('pings.cancel')}
+            onPress={() => {
+              pingOutbox.cancel(ping.id);
+              onClose();
+            }}
+          />
+          <Button
+            variant={status === 'sent' ? 'primary' : 'tinted'}
+            className="flex-1 px-2"
+            label={t(status === 'notSent' ? 'common.retry' : 'common.done')}
+            onPress={
+              status === 'notSent' ? () => pingOutbox.send(ping) : onClose
+            }
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function ShareAsTextButton({ping}: {ping: OutgoingPing}) {
+  const {t} = useTranslation();
+  const {share, serverUrl} = useServices();
+  const square = useSquareOfCode(ping.squareCode);
+  const message = ping.message || t('pings.defaultMessage');
+  return (
+    <Button
+      icon={MessageSquareText}
+      label={t('pings.delivery.shareAsText')}
+      onPress={() =>
+        share.shareText(`${message}\n${buildSquareText(serverUrl, square)}`)
+      }
+    />
+  );
+}
