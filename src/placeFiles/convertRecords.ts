@@ -36,7 +36,7 @@ function readText(fields: Fields): PlaceText {
     '';
   // A square address marks a Squarely export, whose text is exactly what the user typed.
   if (fields.square?.some(parseFullAddress)) {
-    return {name, note: fields.note?.[0] ?? ''};
+    return {name, note: uniq(fields.note).join('\n')};
   }
   const notes = uniq(fields.note)
     .map(note => convertHtmlToText(note.replace(/\r\n?/g, '\n')))
@@ -81,7 +81,7 @@ export function convertRecords(records: SourceRecord[]) {
     shortenedNoteCount += text.note === fullText.note ? 0 : 1;
 
     if (isUnresolved) {
-      const searchText = locationText || fullName;
+      const searchText = locationText || text.name;
       unresolved.push({...text, reason: position, searchText});
     } else {
       places.push(createImportedPlace(text, position));

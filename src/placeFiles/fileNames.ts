@@ -1,3 +1,7 @@
+import {MAX_MAP_TITLE_LENGTH} from '@/api/limits';
+
+import {truncateText} from './text';
+
 const EXTENSION = /\.(\w+)$/;
 // eslint-disable-next-line no-control-regex -- control characters are invalid in file names
 const UNSAFE_CHARACTERS = /[\u0000-\u001f\s<>:"/\\|?*#%]+/g;
@@ -9,8 +13,9 @@ export function getExtension(fileName: string): string {
   return EXTENSION.exec(fileName)?.[1]?.toLowerCase() ?? '';
 }
 
-export function removeExtension(fileName: string): string {
-  return fileName.replace(EXTENSION, '');
+export function getTitleFromFileName(fileName: string): string {
+  const stem = fileName.replace(EXTENSION, '').replace(/_+/g, ' ').trim();
+  return truncateText(stem, MAX_MAP_TITLE_LENGTH);
 }
 
 /** `title` as a file name without an extension that is valid on every system. */

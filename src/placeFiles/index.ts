@@ -1,8 +1,9 @@
 export {createImportedPlace} from './convertRecords';
 export {exportAccountArchive} from './exportAccountArchive';
 export {EXPORT_FORMATS, type ExportFormat, exportPlaces} from './exportPlaces';
-export {removeExtension} from './fileNames';
+export {getTitleFromFileName} from './fileNames';
 export {checkFileSize} from './fileSize';
-export {parsePlaceFile} from './parsePlaceFile';
+export {parsePlaceFile, readPickedFile} from './parsePlaceFile';
 export {PlaceFileError, type PlaceFileErrorCode} from './PlaceFileError';
+export {removeDuplicates} from './removeDuplicates';
 export type {ImportedPlace, ParsedPlaceFile, UnresolvedPlace} from './types';

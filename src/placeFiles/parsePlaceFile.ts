@@ -1,3 +1,5 @@
+import type {PickedFile} from '@/types/services';
+
 import {convertRecords} from './convertRecords';
 import {getExtension} from './fileNames';
 import {checkFileSize} from './fileSize';
@@ -40,4 +42,12 @@ export function parsePlaceFile(
     lines: getValidLines(content),
     trackCount: tracks.length,
   };
+}
+
+/** Refuses an oversized file before reading any of it. */
+export async function readPickedFile(
+  file: PickedFile,
+): Promise<ParsedPlaceFile> {
+  checkFileSize(file.sizeBytes);
+  return parsePlaceFile(file.fileName, await file.readBytes());
 }

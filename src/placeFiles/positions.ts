@@ -7,6 +7,8 @@ import type {Fields} from './fields';
 import type {UnresolvedReason} from './types';
 
 const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
+/** Rejects what the coordinate parser would skip, losing the sign: `0.12-`, or `0.12 O` for west. */
+const SEXAGESIMAL = /^[NSEW+\u2010-\u2015\u2212-]?[\d\s.:°º˚'′’"″”]+[NSEW]?$/i;
 /** Matches normalized text, so any separator and letter case will do. */
 const FULL_ADDRESS = /\b([a-z]+) ([a-z]+) (\d\d?) (?:area )?([a-z]{2}\d{3})\b/;
 /** Allows for a spreadsheet that rounds coordinates to four decimals. */
@@ -22,14 +24,22 @@ export function parseFullAddress(text: string): LatLon | null {
   return square && getSquareCenter(square);
 }
 
+/** Spreadsheets put an apostrophe before a number that is stored as text. */
+function normalizeNumber(text: string): string {
+  return text.trim().replace(/^'/, '').replace(',', '.');
+}
+
 /** Reads two separate values. Check the result with isValidPosition. */
 export function parseLatLon(latText: string, lonText: string): LatLon {
-  const lat = latText.replace(',', '.');
-  const lon = lonText.replace(',', '.');
+  const lat = normalizeNumber(latText);
+  const lon = normalizeNumber(lonText);
   if (DECIMAL.test(lat) && DECIMAL.test(lon)) {
     return {lat: Number(lat), lon: Number(lon)};
   }
-  return parsePositionText(`${lat}; ${lon}`) ?? INVALID_POSITION;
+  if (SEXAGESIMAL.test(lat) && SEXAGESIMAL.test(lon)) {
+    return parsePositionText(`${lat}; ${lon}`) ?? INVALID_POSITION;
+  }
+  return INVALID_POSITION;
 }
 
 /** Reads a full square address, a map link or a coordinate pair. */

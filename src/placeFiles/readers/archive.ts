@@ -1,4 +1,4 @@
-import {type UnzipFileFilter, type UnzipFileInfo, unzipSync} from 'fflate';
+import type {UnzipFileInfo} from 'fflate';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
@@ -6,6 +6,7 @@ import {MAX_FILE_BYTES} from '../fileSize';
 import {PlaceFileError} from '../PlaceFileError';
 import type {FileContent} from './FileContent';
 import {hasPlaceFileExtension, readTextFile} from './textFile';
+import {extractEntries, listEntries} from './unzip';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
@@ -13,21 +14,8 @@ export function isArchive(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
-function extractEntries(bytes: Uint8Array, filter: UnzipFileFilter) {
-  try {
-    return Object.entries(unzipSync(bytes, {filter}));
-  } catch (error) {
-    throw new PlaceFileError('invalidArchive', `Invalid zip archive: ${error}`);
-  }
-}
-
-/** Reads only the directory. fflate never inflates an entry beyond the size listed there. */
-function checkUnzippedSize(bytes: Uint8Array): void {
-  let sizeBytes = 0;
-  extractEntries(bytes, ({size, originalSize}) => {
-    sizeBytes += Math.max(size, originalSize);
-    return false;
-  });
+function checkUnzippedSize(entries: UnzipFileInfo[]): void {
+  const sizeBytes = sumBy(entries, 'originalSize');
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new PlaceFileError(
       'archiveTooLarge',
@@ -41,13 +29,16 @@ function isPlaceEntry({name}: UnzipFileInfo): boolean {
 }
 
 /** Reads every place file in a KMZ or another zip, such as Google Takeout's. */
-export function readArchive(bytes: Uint8Array): FileContent {
-  checkUnzippedSize(bytes);
+export function readArchive(archive: Uint8Array): FileContent {
+  const entries = listEntries(archive);
+  checkUnzippedSize(entries);
+  const files = extractEntries(archive, entries.filter(isPlaceEntry));
+
   const contents: FileContent[] = [];
   const failures: {path: string; error: unknown}[] = [];
-  for (const [path, entryBytes] of extractEntries(bytes, isPlaceEntry)) {
+  for (const {path, bytes} of files) {
     try {
-      contents.push(readTextFile(path, entryBytes));
+      contents.push(readTextFile(path, bytes));
     } catch (error) {
       failures.push({path, error});
     }

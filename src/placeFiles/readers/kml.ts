@@ -1,8 +1,18 @@
 import {type Folder, kmlWithFolders} from '@tmcw/togeojson';
 import type {Document} from '@xmldom/xmldom';
+import type {GeoJsonProperties} from 'geojson';
 
+import {decodeDescription} from '../kmlDescription';
 import {createFileContent, type FileContent} from './FileContent';
 import {addFeature, flattenProperties} from './geoJson';
+
+function readDescription(properties: GeoJsonProperties): string {
+  // togeojson wraps a CDATA description as {'@type': 'html', value}.
+  const html = String(
+    properties?.description?.value ?? properties?.description ?? '',
+  );
+  return properties?.square_address ? decodeDescription(html) : html;
+}
 
 function addChildren(
   content: FileContent,
@@ -17,11 +27,9 @@ function addChildren(
       const isRemote = String(child.properties.href).includes('://');
       content.networkLinkCount += isRemote ? 1 : 0;
     } else {
-      // togeojson wraps a CDATA description as {'@type': 'html', value}.
-      const description = child.properties?.description;
       const properties = flattenProperties({
         ...child.properties,
-        description: description?.value ?? description,
+        description: readDescription(child.properties),
         folder: folderName,
       });
       addFeature(content, child.geometry, properties);

@@ -1,5 +1,6 @@
 import escape from 'lodash/escape';
 
+import {encodeDescription} from '../kmlDescription';
 import {type ExportedPlace, formatDegrees} from './ExportedPlace';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
@@ -49,12 +50,6 @@ export function formatGpx(
   ].join('\n');
 }
 
-function formatData(name: string, value: string): string {
-  return (
-    value && `<Data name="${name}">${formatElement('value', value)}</Data>`
-  );
-}
-
 function formatPlacemark({
   name,
   note,
@@ -62,13 +57,11 @@ function formatPlacemark({
   lon,
   squareCode,
 }: ExportedPlace): string {
-  // Viewers render a description as HTML, so the exact note also goes in ExtendedData.
-  const noteHtml = escape(note).replace(/\n/g, '<br>');
   return [
     '    <Placemark>',
     formatElement('name', name),
-    formatElement('description', noteHtml),
-    `<ExtendedData>${formatData('square_address', squareCode)}${formatData('note', note)}</ExtendedData>`,
+    formatElement('description', encodeDescription(note)),
+    `<ExtendedData><Data name="square_address">${formatElement('value', squareCode)}</Data></ExtendedData>`,
     `<Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>`,
     '</Placemark>',
   ].join('');
