@@ -4,16 +4,11 @@ export const share = {
   linkCopied: 'Link copied',
   shareLabel: 'Share with another app',
   failed: 'Sharing didn’t work. Copy the link instead.',
-  square: {
-    title: 'Share this square',
-    message: 'The link opens in any browser, with no app or account.',
-  },
-  place: {
-    title: 'Share this place',
-    message:
-      'The link shows its name and square, but not its note or the rest of the map.',
-    guideMessage: 'The link opens the guide at this place, in any browser.',
-  },
+  squareMessage:
+    'The link shows this square in any browser, with no app or account.',
+  placeMessage:
+    'The link shows this name and square in any browser, but never the note or the rest of the map.',
+  guidePlaceMessage: 'The link opens the guide at this place, in any browser.',
   guide: {
     title: 'Share this guide',
     message: 'Anyone with the link can read “{{title}}”, in any browser.',
@@ -35,10 +30,7 @@ export const share = {
     shareAnyway: 'Share the link anyway',
     ownerInvites:
       'To let someone see the places, ask the owner to invite them.',
-  },
-  ownerOnly: {
-    title: 'Only the owner can make this link',
-    message:
-      'It would show no places in any case. Ask the owner to invite your friend, or share a single place from the map.',
+    ownerOnly:
+      'Only the owner can make this map’s link. Ask them to invite your friend, or share a single place instead.',
   },
 } as const;

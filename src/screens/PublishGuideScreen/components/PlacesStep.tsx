@@ -1,0 +1,89 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {SearchField} from '@/components/SearchField';
+import {SectionHeading} from '@/components/SectionHeading';
+import {SheetHeading} from '@/modals/SheetHeading';
+import {createTextIndex, searchTextIndex} from '@/search';
+
+import {PlaceCheckRow} from './PlaceCheckRow';
+import type {PlaceSelection} from '../usePlaceSelection';
+
+const MIN_SEARCHABLE_COUNT = 12;
+
+export function PlacesStep({selection}: {selection: PlaceSelection}) {
+  const {places, selectedPlaces, isSelected, setSelected} = selection;
+  const {t} = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const isSearching = searchText.trim() !== '';
+  const textIndex = useMemo(
+    () => createTextIndex(places, place => [place.name, place.note]),
+    [places],
+  );
+  const matches = isSearching
+    ? searchTextIndex(textIndex, searchText, places.length)
+    : places;
+  const areAllSelected = matches.every(isSelected);
+  const bulkAction = areAllSelected ? 'deselect' : 'select';
+  const bulkScope = isSearching ? 'matches' : 'all';
+
+  const header = (
+    <>
+      <SheetHeading
+        title={t('guides.publish.places.title')}
+        message={t('guides.publish.places.message')}
+      />
+      {(places.length >= MIN_SEARCHABLE_COUNT || isSearching) && (
+        <View className="px-gutter">
+          <SearchField
+            label={t('guides.publish.places.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      )}
+      <SectionHeading
+        title={t('guides.publish.places.selectedCount', {
+          selectedCount: selectedPlaces.length,
+          total: places.length,
+        })}
+        action={
+          <Button
+            variant="plain"
+            size="inline"
+            label={t(`guides.publish.places.${bulkAction}.${bulkScope}`)}
+            isDisabled={matches.length === 0}
+            onPress={() => setSelected(matches, !areAllSelected)}
+          />
+        }
+      />
+    </>
+  );
+
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={place => place.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Notice
+          message={t('guides.publish.places.noMatches')}
+          className="mx-gutter"
+        />
+      }
+      renderItem={({item: place}) => (
+        <PlaceCheckRow
+          place={place}
+          isChecked={isSelected(place)}
+          onPress={() => setSelected([place], !isSelected(place))}
+        />
+      )}
+    />
+  );
+}
