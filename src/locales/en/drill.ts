@@ -1,1 +1,35 @@
-export const drill = {} as const;
+export const drill = {
+  title: 'Pick a square',
+  map: 'Map. Tap a region, then a sector, a patch and a spot.',
+  level: {region: 'Region', sector: 'Sector', patch: 'Patch', spot: 'Spot'},
+  hint: {
+    region: 'Drag, then tap one',
+    sector: 'Tap one on the map',
+    patch: 'Tap one on the map',
+    spot: 'Tap, or hold and slide',
+  },
+  change: 'Change',
+  changeLevel: {
+    region: 'Change region',
+    sector: 'Change sector',
+    patch: 'Change patch',
+    spot: 'Change spot',
+  },
+  arrows: {
+    show: 'Use arrow buttons',
+    hide: 'Hide arrow buttons',
+    north: 'Move north',
+    east: 'Move east',
+    south: 'Move south',
+    west: 'Move west',
+    choose: 'Choose',
+    chooseLevel: {
+      region: 'Choose this region',
+      sector: 'Choose this sector',
+      patch: 'Choose this patch',
+      spot: 'Choose this spot',
+    },
+    atStart: '{{level}} where you started',
+    offset: '{{level}} {{offset}} of where you started',
+  },
+} as const;
