@@ -44,7 +44,7 @@ export const crew = {
   },
   invite: {
     title: 'Invite friends',
-    introduction: 'Anyone who scans this code or opens the link can join.',
+    validity: 'Anyone with this code or link can join until {{time}}.',
     shareText: 'Join my map “{{title}}” on Squarely:',
     expiresIn: {
       day_one: 'Expires in {{count}} day',
@@ -54,9 +54,8 @@ export const crew = {
       minute_one: 'Expires in {{count}} minute',
       minute_other: 'Expires in {{count}} minutes',
     },
-    expiryFormat: 'ddd D MMM, HH:mm',
-    expiresSoon: 'Friends may not open this link in time.',
-    newLink: 'New link',
+    expiryFormat: 'dddd D MMMM [at] HH:mm',
+    newLink: 'Make a new link',
     offline: 'No connection. You can still show or send this link.',
     revoke: {
       action: 'Cancel this invite',
@@ -70,7 +69,6 @@ export const crew = {
       title: 'No open invite',
       message:
         'Earlier links no longer work. A new one lets friends join for 7 days.',
-      action: 'Make a new link',
     },
     full: {
       title: 'This map is full',
@@ -82,11 +80,11 @@ export const crew = {
   members: {
     title: 'People',
     you: 'You',
-    joined: 'Joined {{date}}',
+    others: 'Members',
     joinedFormat: 'D MMM YYYY',
-    sharedCount_zero: 'No places shared',
-    sharedCount_one: '{{count, number}} place shared',
-    sharedCount_other: '{{count, number}} places shared',
+    summary_zero: 'Joined {{date}}',
+    summary_one: '{{count, number}} place · Joined {{date}}',
+    summary_other: '{{count, number}} places · Joined {{date}}',
     alone: {
       title: 'Just you so far',
       message: 'Invite friends to add their places and ping where to meet.',
@@ -106,25 +104,23 @@ export const crew = {
   join: {
     invitedBy: '{{name}} invited you to',
     confirm: 'Join map',
-    joinsAs: 'The crew sees you as {{name}}',
+    nameHint: 'The name the crew will see',
     done: 'You joined {{title}}',
-    doneUnsynced: 'You joined {{title}}. It appears when you have a signal.',
     terms: {
       private: {
         title: 'Your places start private',
-        message: 'You choose, place by place, what the crew sees.',
+        message: 'You choose which ones the crew sees.',
       },
       pings: {
         title: 'Ping where to meet',
-        message: 'A ping shows one square you pick. Nobody is tracked.',
+        message: 'One square you pick. Nobody is tracked.',
       },
       leave: {
         title: 'Leave whenever you like',
         message: 'Your places go with you.',
       },
     },
-    mapLimit:
-      'You have reached the limit of 200 maps. Delete or leave one to join this map.',
+    mapLimit: 'You have 200 maps, the limit. Delete or leave one to join.',
     manageMaps: 'Go to your maps',
     expired: {
       title: 'This invite has expired',
@@ -142,7 +138,6 @@ export const crew = {
     joined: {
       title: 'You’re already on this map',
       message: '“{{title}}” is one of your maps.',
-      action: 'Show on map',
     },
     unknown: {
       title: 'We can’t find this invite',

@@ -82,12 +82,13 @@ export const inviteRoutes: Routes = {
       invite,
       database.getSessionUser(token)?.id,
     );
+    const isClosed = status === 'expired' || status === 'revoked';
     return respond<InvitePreview>({
       status,
-      mapTitle: map.title,
+      mapTitle: isClosed ? '' : map.title,
       colour: map.colour,
       inviterName: database.getDisplayName(map.ownerId),
-      memberCount: database.getMembers(map.id).length,
+      memberCount: isClosed ? 0 : database.getMembers(map.id).length,
       mapId: status === 'joined' ? map.id : null,
     });
   },
