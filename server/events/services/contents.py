@@ -74,7 +74,7 @@ def insert_new_rows(event: Event, existing_rows: QuerySet[Row], rows: list[Row])
     try:
         existing_rows.bulk_create(new_rows)
     except IntegrityError as error:
-        raise IdConflictError from error
+        raise IdConflictError("An id is repeated, or belongs to another event.") from error
     if new_rows:
         record_edit(event)
 

@@ -54,8 +54,10 @@ def join_lines(*, drawn: list[Line], existing: list[Line], tolerance: float) -> 
         ):
             indexes = tree.query(end, predicate="dwithin", distance=tolerance)
             leading_segments = list_leading_segments(end, own_segments, tolerance)
-            nearby = [segments[index] for index in indexes]
-            connectors += connect_end(end, [s for s in nearby if s not in leading_segments])
+            nearby_segments = [
+                segments[index] for index in indexes if segments[index] not in leading_segments
+            ]
+            connectors += connect_end(end, nearby_segments)
     return [segment.list_points() for segment in segments] + connectors
 
 

@@ -1,5 +1,6 @@
 """Streams an OpenStreetMap file as plain Python values."""
 
+import os
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
 from itertools import groupby
@@ -49,6 +50,8 @@ def read_place_nodes(path: Path) -> Iterator[Feature]:
 
 
 def read_features(path: Path) -> Iterator[Feature]:
+    # By default libosmium decodes 20 blocks ahead, which only costs memory with a Python consumer.
+    os.environ.setdefault("OSMIUM_MAX_OSMDATA_QUEUE_SIZE", "2")
     # Node locations are indexed in a file, so that memory does not grow with the extract.
     with TemporaryDirectory() as index_directory:
         yield from convert_objects(
