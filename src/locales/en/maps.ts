@@ -28,7 +28,7 @@ export const maps = {
   empty: {
     title: 'No maps yet',
     message:
-      'A map keeps places together in one colour: a delivery round, a festival, your favourite corners.',
+      'Give each delivery round, festival or set of favourite corners its own map and colour.',
   },
   form: {
     editTitle: 'Edit map',
@@ -123,7 +123,7 @@ export const maps = {
       description: {
         newest: 'Most recently saved first',
         name: 'From A to Z',
-        nearest: 'From the centre of the map you last looked at',
+        nearest: 'Closest to the centre of the map first',
       },
     },
     empty: {
@@ -163,8 +163,8 @@ export const maps = {
       done_one: '{{count, number}} place copied to {{title}}',
       done_other: '{{count, number}} places copied to {{title}}',
     },
-    becomesPrivate_one: 'Only you will see it there, until you share it.',
-    becomesPrivate_other: 'Only you will see them there, until you share them.',
+    becomesPrivate_one: 'It will be private there.',
+    becomesPrivate_other: 'They will be private there.',
     visibility: {
       label: 'Visibility',
       title_one: 'Who sees this place?',

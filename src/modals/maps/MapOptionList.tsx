@@ -9,7 +9,7 @@ import {Text} from '@/components/Text';
 import {createTextIndex, searchTextIndex} from '@/search';
 
 // A sheet does not recycle rows, and a user can have 200 maps.
-export const INITIAL_ROW_COUNT = 8;
+export const INITIAL_ROW_COUNT = 7;
 const PAGE_SIZE = 32;
 
 interface Props {

@@ -55,7 +55,7 @@ export function MapSwitcher({onChoose}: Props) {
           <IconButton
             icon={List}
             label={t('maps.switcher.openDetail', {title: map.title})}
-            className="mr-1"
+            className="mr-2.5 rounded-tile border border-border bg-surface"
             onPress={() => onChoose({kind: 'openDetail', mapId: map.id})}
           />
         }
@@ -117,7 +117,7 @@ function EventRows({onChoose}: Props) {
           subtitle={`${t('maps.kind.event')} · ${formatDates(event)}`}
           subtitleLineCount={2}
           trailing={<Icon icon={ChevronRight} tone="muted" />}
-          className="pr-1.5"
+          className="pr-3"
           onPress={() => onChoose({kind: 'openEvent', eventId: event.id})}
         />
       ))}

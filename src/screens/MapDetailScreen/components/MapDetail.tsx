@@ -112,6 +112,7 @@ export function MapDetail({map, onMenuPress}: Props) {
             map={map}
             selection={selection}
             distanceOrigin={distanceOrigin}
+            isSearchResult={isSearching}
           />
         )}
         ListHeaderComponent={listHeader}

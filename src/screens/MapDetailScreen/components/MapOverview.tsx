@@ -23,7 +23,7 @@ import {getTileActions} from '../getTileActions';
 const MAX_LARGE_TITLE_LENGTH = 28;
 
 /** Memoized, so that searching and selecting do not re-render the map view. */
-export const MapOverview = memo(function MapOverview({map}: {map: PlaceMap}) {
+export const MapOverview = memo(({map}: {map: PlaceMap}) => {
   const {t} = useTranslation();
   const buildAction = useMapActions();
   const isShared = map.kind === 'shared';

@@ -6,26 +6,38 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {PlaceMap} from '@/api/types';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
+import {Touchable} from '@/components/Touchable';
 import {getBboxCenter, getBboxOfPoints} from '@/geo';
 import {usePlaces} from '@/hooks/useLocalStore';
 import {useMapSource} from '@/hooks/useMapSource';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
+import {useShowOnMap} from '@/hooks/useShowOnMap';
 import {RADII} from '@/theme/tokens';
 
 import {useMapCenter} from '../useMapCenter';
 
-const WINDOW_HEIGHT_FRACTION = 0.27;
+const WINDOW_HEIGHT_FRACTION = 0.3;
 const EMPTY_MAP_ZOOM = 14;
-// Keeps pins clear of the floating buttons, the status bar and the attribution.
-const SIDE_PADDING = 36;
-const TOP_PADDING = 8;
+const ATTRIBUTION_HEIGHT = 40;
+// The preview is small, so the usual radius would merge a few places into one cluster.
+const SMALL_MAP_CLUSTERING = {radius: 16, maxZoom: 17};
+const MAX_SMALL_MAP_PLACE_COUNT = 20;
 
 export function MapPreview({map}: {map: PlaceMap}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const places = usePlaces(map.id);
-  const overlay = usePlacesOverlay(map);
+  const {showMap} = useShowOnMap();
+  const placesOverlay = usePlacesOverlay(map);
+  const isSmallMap = places.length <= MAX_SMALL_MAP_PLACE_COUNT;
+  const overlay = useMemo(
+    () =>
+      isSmallMap
+        ? {...placesOverlay, cluster: SMALL_MAP_CLUSTERING}
+        : placesOverlay,
+    [placesOverlay, isSmallMap],
+  );
   const center = useMapCenter();
   const bbox = useMemo(() => getBboxOfPoints(places), [places]);
   const mapSource = useMapSource(bbox ? getBboxCenter(bbox) : center);
@@ -49,12 +61,15 @@ export function MapPreview({map}: {map: PlaceMap}) {
         initialView={bbox ? {bbox} : {center, zoom: EMPTY_MAP_ZOOM}}
         accessibilityLabel={t('maps.detail.mapLabel', {title: map.title})}
         overlays={[overlay]}
-        padding={{
-          top: insets.top + TOP_PADDING,
-          bottom: RADII.sheet,
-          left: SIDE_PADDING,
-          right: SIDE_PADDING,
-        }}
+        padding={{top: insets.top, bottom: RADII.sheet}}
+      />
+      {/* Screen readers use the Show on map tile. */}
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => showMap(map.id)}
+        className="absolute inset-x-0 top-0"
+        style={{bottom: RADII.sheet + ATTRIBUTION_HEIGHT}}
       />
     </View>
   );

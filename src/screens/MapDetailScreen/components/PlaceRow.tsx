@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -25,15 +26,17 @@ interface Props {
   selection: PlaceSelection;
   /** Shows the distance from this position. */
   distanceOrigin: LatLon | undefined;
+  /** Adds the street and the note, either of which may hold the match. */
+  isSearchResult: boolean;
 }
 
-export function PlaceRow({place, map, selection, distanceOrigin}: Props) {
+export function PlaceRow({place, map, selection, ...subtitleProps}: Props) {
   const {t} = useTranslation();
   const {showPlace} = useShowOnMap();
   const ownerName = useOtherOwnerName(place);
   const isOwn = ownerName === undefined;
   const sharedVisibility = isOwn ? getSharedVisibility(map) : undefined;
-  const subtitle = <Subtitle place={place} distanceOrigin={distanceOrigin} />;
+  const subtitle = <Subtitle place={place} {...subtitleProps} />;
   const ownerLabel = !isOwn && (
     <Text
       aria-label={t('maps.detail.addedBy', {name: ownerName})}
@@ -93,8 +96,10 @@ export function PlaceRow({place, map, selection, distanceOrigin}: Props) {
 function Subtitle({
   place,
   distanceOrigin,
-}: Pick<Props, 'place' | 'distanceOrigin'>) {
+  isSearchResult,
+}: Omit<Props, 'map' | 'selection'>) {
   const formatDistance = useFormatDistance();
+  const details = compact([place.note, place.street]).join(' · ');
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
       {distanceOrigin && (
@@ -106,6 +111,15 @@ function Subtitle({
         {formatShortAddress(getSquareAddress(getSquareAt(place)))}
       </Text>
       <UnsyncedTag id={place.id} />
+      {isSearchResult && details !== '' && (
+        <Text
+          variant="detail"
+          tone="muted"
+          numberOfLines={2}
+          className="w-full">
+          {details}
+        </Text>
+      )}
     </View>
   );
 }
