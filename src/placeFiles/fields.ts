@@ -11,7 +11,7 @@ const SYNONYMS = {
   category: ['category', 'type', 'kind', 'amenity', 'symbol', 'sym', 'markersymbol', 'folder'],
   lat: ['latitude', 'lat', 'latitud', 'latitudine', 'breite', 'breitengrad', 'leveysaste'],
   lon: ['longitude', 'lon', 'lng', 'long', 'longitud', 'longitudine', 'lange', 'langengrad', 'pituusaste'],
-  square: ['squareaddress', 'squarelyaddress', 'squarecode', 'square'],
+  square: ['squareaddress', 'squarecode', 'square'],
   coordinates: ['coordinates', 'coordinate', 'coords', 'position', 'gps', 'geolocation', 'wkt', 'geometry'],
   link: ['googlemapsurl', 'url', 'link'],
   address: ['address', 'streetaddress', 'adresse', 'osoite'],

@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import type {Account} from '@/api/types';
 import {parsePlaceFile} from '@/placeFiles';
 import type {FakeServices} from '@test/fakes/createFakeServices';
+import {openMapList} from '@test/mapScreens';
 import {press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
 
@@ -37,8 +38,7 @@ function getSharedPlaceNames(): string[] {
 
 describe('a map export', () => {
   beforeEach(async () => {
-    await press('Crew, switch map');
-    await press(/^All maps/);
+    await openMapList();
     await press('More actions for Crew');
     await press('Export places');
   });

@@ -77,9 +77,9 @@ export function readCsv(text: string): FileContent {
         {rowNumber: rowIndex + 1},
       );
     }
-    const properties: Properties = titles.map((title, index) => [
-      title,
-      unescapeFormula(cells[index] ?? ''),
+    const properties: Properties = cells.map((cell, index) => [
+      titles[index] ?? '',
+      unescapeFormula(cell),
     ]);
     addFeature(content, parseWkt(cells[geometryIndex] ?? ''), properties);
   });

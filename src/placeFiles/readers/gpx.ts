@@ -1,61 +1,40 @@
-import {Element} from '@xmldom/xmldom';
-
 import type {LatLon} from '@/types/geo';
 
 import type {Properties} from '../fields';
 import {parseLatLon} from '../positions';
 import {createFileContent, type FileContent} from './FileContent';
+import {getChildren, type XmlElement} from './xmlTree';
 
-// Not togeojson's gpx(): it drops a waypoint that has no position, and reads lat="51,5" as 51.
-
-function getChildren(parent: Element, localName?: string): Element[] {
-  const children: Element[] = [];
-  for (let node = parent.firstChild; node; node = node.nextSibling) {
-    if (
-      node instanceof Element &&
-      (!localName || node.localName === localName)
-    ) {
-      children.push(node);
-    }
-  }
-  return children;
+function readWaypoint({attributes, children}: XmlElement): Properties {
+  const properties: Properties = children
+    .flatMap(child => (child.name === 'extensions' ? child.children : child))
+    .map(({name, text}) => [name, text]);
+  return [...Object.entries(attributes), ...properties];
 }
 
-function readWaypoint(waypoint: Element): Properties {
-  const properties: Properties = [
-    ['lat', waypoint.getAttribute('lat') ?? ''],
-    ['lon', waypoint.getAttribute('lon') ?? ''],
-  ];
-  for (const child of getChildren(waypoint)) {
-    if (child.localName === 'extensions') {
-      for (const {tagName, textContent} of getChildren(child)) {
-        properties.push([tagName, textContent ?? '']);
-      }
-    } else {
-      properties.push([child.localName ?? '', child.textContent ?? '']);
-    }
-  }
-  return properties;
-}
-
-function readSegment(parent: Element, pointName: string): LatLon[] {
-  return getChildren(parent, pointName).map(point =>
-    parseLatLon(
-      point.getAttribute('lat') ?? '',
-      point.getAttribute('lon') ?? '',
-    ),
+function readSegment(parent: XmlElement, pointName: string): LatLon[] {
+  return getChildren(parent, pointName).map(({attributes}) =>
+    parseLatLon(attributes.lat ?? '', attributes.lon ?? ''),
   );
 }
 
-export function readGpx(root: Element): FileContent {
-  const records = getChildren(root, 'wpt').map(waypoint => ({
-    properties: readWaypoint(waypoint),
-  }));
-  const routes = getChildren(root, 'rte').map(route => [
-    readSegment(route, 'rtept'),
-  ]);
-  const tracks = getChildren(root, 'trk').map(track =>
-    getChildren(track, 'trkseg').map(segment => readSegment(segment, 'trkpt')),
-  );
-  return {...createFileContent(), records, tracks: [...routes, ...tracks]};
+export function readGpx(document: XmlElement): FileContent {
+  const content = createFileContent();
+  for (const element of document.children.flatMap(root => root.children)) {
+    switch (element.name) {
+      case 'wpt':
+        content.records.push({properties: readWaypoint(element)});
+        break;
+      case 'rte':
+        content.tracks.push([readSegment(element, 'rtept')]);
+        break;
+      case 'trk':
+        content.tracks.push(
+          getChildren(element, 'trkseg').map(segment =>
+            readSegment(segment, 'trkpt'),
+          ),
+        );
+    }
+  }
+  return content;
 }

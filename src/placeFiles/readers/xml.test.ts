@@ -110,6 +110,22 @@ describe('KML', () => {
     });
   });
 
+  test('reads extended data', () => {
+    const file = parseKml(
+      `<Placemark><ExtendedData><Data name="Notes"><displayName>Notes</displayName><value>Cash only</value></Data></ExtendedData>${POINT}</Placemark>`,
+    );
+
+    expect(file.places).toMatchObject([{note: 'Cash only'}]);
+  });
+
+  test('reads a recorded track', () => {
+    const file = parseKml(
+      '<Placemark><gx:Track><gx:coord>24.1 60.1 5</gx:coord><gx:coord>24.2 60.2 5</gx:coord></gx:Track></Placemark>',
+    );
+
+    expect(file.lines).toEqual([LINE]);
+  });
+
   test('refuses a file that only links to an online map', () => {
     const text =
       '<kml><NetworkLink><Link><href>https://example.com/a.kml</href></Link></NetworkLink></kml>';

@@ -7,13 +7,9 @@ const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 // eslint-disable-next-line no-control-regex -- XML 1.0 cannot represent these characters
 const FORBIDDEN_CHARACTERS =
   /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
-/** A parser would turn these into line feeds. */
-const LINE_SEPARATORS = /[\r\u0085\u2028\u2029]/g;
 
 function escapeXml(text: string): string {
-  return escape(text)
-    .replace(FORBIDDEN_CHARACTERS, '')
-    .replace(LINE_SEPARATORS, character => `&#${character.charCodeAt(0)};`);
+  return escape(text).replace(FORBIDDEN_CHARACTERS, '').replace(/\r/g, '&#13;');
 }
 
 /** Empty when `text` is. */
@@ -32,7 +28,7 @@ function formatWaypoint({
     `  <wpt lat="${formatDegrees(lat)}" lon="${formatDegrees(lon)}">`,
     formatElement('name', name),
     formatElement('desc', note),
-    `<extensions>${formatElement('squarely:address', squareCode)}</extensions>`,
+    `<extensions>${formatElement('squarely:square_address', squareCode)}</extensions>`,
     '</wpt>',
   ].join('');
 }

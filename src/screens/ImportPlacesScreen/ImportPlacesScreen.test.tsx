@@ -5,6 +5,7 @@ import {encodeSquareCode, getSquareAt} from '@/square';
 import {buildPosition} from '@test/factories';
 import type {FakeServices} from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
+import {openMapList} from '@test/mapScreens';
 import {buildStallsCsv} from '@test/placeFiles';
 import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
@@ -28,8 +29,7 @@ const getServerMaps = () => [...server.database.maps.values()];
 
 async function openImport() {
   services = await renderApp({server, account});
-  await press('Deliveries, switch map');
-  await press(/^All maps/);
+  await openMapList();
   await press('Import places');
 }
 

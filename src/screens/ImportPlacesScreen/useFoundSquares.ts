@@ -7,7 +7,7 @@ import {decodeSquareCode, getSquareCenter} from '@/square';
 import type {Square} from '@/types/geo';
 import type {ScreenProps} from '@/types/navigation';
 
-type Props = ScreenProps<'ImportPlaces'>;
+type Props = ScreenProps<'ImportPlaces' | 'CuratorImport'>;
 
 /** By index in the file's `unresolved`. */
 export type FoundSquares = ReadonlyMap<number, Square>;
@@ -15,7 +15,8 @@ export type FoundSquares = ReadonlyMap<number, Square>;
 /** Sends rows without a position to Search, and keeps the squares that it returns. */
 export function useFoundSquares({places, unresolved}: ParsedPlaceFile) {
   const navigation = useNavigation<Props['navigation']>();
-  const {foundSquareCode} = useRoute<Props['route']>().params;
+  const route = useRoute<Props['route']>();
+  const {foundSquareCode} = route.params;
   const {defaultCamera} = useBasemap();
   const [foundSquares, setFoundSquares] = useState<FoundSquares>(new Map());
   const searchedIndexRef = useRef(0);
@@ -39,7 +40,7 @@ export function useFoundSquares({places, unresolved}: ParsedPlaceFile) {
     navigation.navigate('Search', {
       mapCenter: {lat, lon},
       initialText: unresolved[index]?.searchText,
-      returnsTo: 'ImportPlaces',
+      returnsTo: route.name,
     });
   }
 

@@ -6,19 +6,21 @@ import type {MapColour} from '@/api/types';
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
 import {getBboxOfPoints} from '@/geo';
-import type {ImportedPlace} from '@/placeFiles';
 
+import type {ImportPlan} from '../useImportPlan';
 import {PreviewMap} from './PreviewMap';
 
 interface Props {
   fileName: string;
-  places: ImportedPlace[];
+  plan: ImportPlan;
   color: MapColour;
   onPickFile: () => void;
 }
 
-export function FileSummary({fileName, places, color, onPickFile}: Props) {
+export function FileSummary({fileName, plan, color, onPickFile}: Props) {
   const {t} = useTranslation();
+  // With nothing left to import, the map still shows what the file holds.
+  const places = plan.places.length > 0 ? plan.places : plan.locatedPlaces;
   const bbox = useMemo(() => getBboxOfPoints(places), [places]);
   return (
     <>
@@ -26,7 +28,7 @@ export function FileSummary({fileName, places, color, onPickFile}: Props) {
       <View className="flex-row items-center gap-3 px-gutter">
         <View className="flex-1">
           <Text role="heading" variant="title">
-            {t('files.preview.placeCount', {count: places.length})}
+            {t('files.preview.placeCount', {count: plan.locatedPlaces.length})}
           </Text>
           <Text
             variant="detail"

@@ -81,7 +81,7 @@ export function PreviewStep({
           <View className="gap-4 pb-1">
             <FileSummary
               fileName={fileName}
-              places={plan.locatedPlaces}
+              plan={plan}
               color={color}
               onPickFile={onPickFile}
             />
