@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="data:," />
+    <script defer src="/shell.js"></script>
     <title>Squarely</title>
   </head>
   <body>
