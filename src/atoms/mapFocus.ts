@@ -13,7 +13,6 @@ export interface SquareSelection {
 
 export type MapFocus =
   | {kind: 'square'; selection: SquareSelection}
-  | {kind: 'camera'; square: Square}
   | {kind: 'pin'; placeId: string}
   | {kind: 'map'; mapId: string};
 

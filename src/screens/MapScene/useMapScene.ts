@@ -91,7 +91,6 @@ export function useMapScene(eventId?: string) {
       .with({kind: 'square'}, square => selectSquare(square.selection))
       .with({kind: 'pin'}, ({placeId}) => highlightPlace(placeId))
       .with({kind: 'map'}, ({mapId}) => fitPlaces(mapId))
-      .with({kind: 'camera'}, ({square}) => mapRef.current?.showSquare(square))
       .exhaustive();
   });
 

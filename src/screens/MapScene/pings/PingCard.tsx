@@ -84,14 +84,15 @@ function UndeliveredRow({ping}: {ping: OutgoingPing}) {
   const {t} = useTranslation();
   const showSheet = useShowSheet();
   const title = t(`pings.delivery.${ping.status}.title`);
+
+  function showDelivery() {
+    void showSheet(title, close => (
+      <PingDelivery mapId={ping.mapId} onClose={close} />
+    ));
+  }
+
   return (
-    <CardRow
-      action={<CancelButton pingId={ping.id} />}
-      onPress={() =>
-        showSheet(title, close => (
-          <PingDelivery mapId={ping.mapId} onClose={close} />
-        ))
-      }>
+    <CardRow action={<CancelButton pingId={ping.id} />} onPress={showDelivery}>
       <View className="flex-row items-center gap-3">
         <DeliveryTile status={ping.status} />
         <View className="flex-1">
