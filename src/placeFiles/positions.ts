@@ -8,7 +8,8 @@ import type {UnresolvedReason} from './types';
 
 const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 /** Rejects what the coordinate parser would skip, losing the sign: `0.12-`, or `0.12 O` for west. */
-const SEXAGESIMAL = /^[NSEW+\u2010-\u2015\u2212-]?[\d\s.:°º˚'′’"″”]+[NSEW]?$/i;
+const ANGLE =
+  /^[NSEW+\u2010-\u2015\u2212－-]?[\d０-９\s.．:°º˚'′’"″”]+[NSEW]?$/i;
 /** Matches normalized text, so any separator and letter case will do. */
 const FULL_ADDRESS = /\b([a-z]+) ([a-z]+) (\d\d?) (?:area )?([a-z]{2}\d{3})\b/;
 /** Allows for a spreadsheet that rounds coordinates to four decimals. */
@@ -36,7 +37,7 @@ export function parseLatLon(latText: string, lonText: string): LatLon {
   if (DECIMAL.test(lat) && DECIMAL.test(lon)) {
     return {lat: Number(lat), lon: Number(lon)};
   }
-  if (SEXAGESIMAL.test(lat) && SEXAGESIMAL.test(lon)) {
+  if (ANGLE.test(lat) && ANGLE.test(lon)) {
     return parsePositionText(`${lat}; ${lon}`) ?? INVALID_POSITION;
   }
   return INVALID_POSITION;
@@ -68,7 +69,7 @@ function findPosition(fields: Fields, geometry?: LatLon): LatLon | undefined {
   const {lat = [], lon = [], coordinates = []} = fields;
   const {link = [], location = [], address = []} = fields;
   // Placeholders such as `n/a` have no digit.
-  const pair = [...lat, ...lon].some(text => /\d/.test(text))
+  const pair = [...lat, ...lon].some(text => /[\d０-９]/.test(text))
     ? parseLatLon(lat[0] ?? '', lon[0] ?? '')
     : null;
   return isPresent(pair)

@@ -34,6 +34,7 @@ test.each([
   ['hemisphere letters', 'name,lat,lon\nGate,51.5 N,0.125 W'],
   ['degrees, minutes and seconds', 'name;lat;lon\nGate;51°30′0″N;0°7′30″W'],
   ['a Unicode minus sign', 'name,lat,lon\nGate,51.5,−0.125'],
+  ['full-width digits', 'name,lat,lon\nGate,５１．５,－０．１２５'],
   ['one coordinates column', 'name,Lat/Lng\nGate,"51.5, -0.125"'],
   ['a WKT point', 'WKT,name\n"POINT (-0.125 51.5)",Gate'],
   [

@@ -8,6 +8,7 @@ import {truncateText} from '../text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const PREVIEW_ROW_COUNT = 30;
+const PREVIEW_LENGTH = 50_000;
 const MAX_HEADER_LENGTH = 60;
 /** One column of these kinds can locate a row, directly or through search. */
 const LOCATING_KINDS: FieldKind[] = [
@@ -89,7 +90,8 @@ function findAddressLayout(rows: string[][], delimiter: string): CsvLayout[] {
 export function findCsvLayout(text: string): CsvLayout {
   const previews = DELIMITERS.map(delimiter => ({
     delimiter,
-    rows: parseRows(text, delimiter, PREVIEW_ROW_COUNT).data,
+    rows: parseRows(text.slice(0, PREVIEW_LENGTH), delimiter, PREVIEW_ROW_COUNT)
+      .data,
   }));
   const headerLayouts = previews.flatMap(({delimiter, rows}) =>
     rows.map((header, index) => ({delimiter, header, dataRowIndex: index + 1})),

@@ -4,7 +4,7 @@ import {encodeDescription} from '../kmlDescription';
 import {type ExportedPlace, formatDegrees} from './ExportedPlace';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
-// eslint-disable-next-line no-control-regex -- XML 1.0 cannot represent these characters
+
 const FORBIDDEN_CHARACTERS =
   /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
 
