@@ -131,12 +131,14 @@ test('publishing', async ({openPhone}) => {
   await phone.press('Publish update');
   await captureScreen(phone, 'curator-publish-confirm');
 
+  await phone.press('Cancel');
+  await phone.press('Back');
   await overrideBuild(phone, concert.id, {
     status: 'running',
     progress: 0.6,
     failureReason: '',
   });
-  await phone.press('Publish now');
+  await phone.press(/^Station Square/);
   await expect(phone.getText('60%')).toBeVisible();
   await captureScreen(phone, 'curator-event-building');
 

@@ -149,7 +149,7 @@ export const curator = {
   },
   facilities: {
     title: 'Facilities',
-    hint: 'Tap the map to place one, or tap a pin to edit it.',
+    hint: 'Tap the map to place a new one. Tap a pin to rename, move or remove it.',
     addLabel: 'Add a facility in the middle of the map',
     list: 'List facilities',
     search: 'Search facilities',

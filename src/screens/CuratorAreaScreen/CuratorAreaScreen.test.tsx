@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {advanceTime, press} from '@test/renderApp';
@@ -23,6 +23,18 @@ test('starts with the current area in the frame', async () => {
     '24.95150',
     '60.17750',
   ]);
+});
+
+test('frames a position that is found in search', async () => {
+  await openAreaPicker();
+
+  await press('Find the venue');
+  fireEvent.changeText(screen.getByRole('searchbox'), '61.498, 23.761');
+  await advanceTime();
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await screen.findByRole('button', {name: 'Use this area'});
+
+  expect(fakeMap.getCamera().center.lon).toBeCloseTo(23.761, 3);
 });
 
 test('refuses an area over the limit', async () => {

@@ -1,8 +1,10 @@
+import type {Facility} from '@/api/events';
 import {
   createBboxFeature,
   createFeatureCollection,
   createLineFeature,
   createPointFeature,
+  FACILITY_COLORS,
 } from '@/basemap';
 import {
   interpolateZoom,
@@ -10,11 +12,19 @@ import {
   IS_POINT,
   ROUND_LINE,
 } from '@/basemap/layers/expressions';
-import type {ColorName, ThemeColors} from '@/theme/tokens';
+import {
+  MAP_COLORS,
+  ON_MAP_COLOR,
+  type ColorName,
+  type ThemeColors,
+} from '@/theme/tokens';
 import type {Bbox, LatLon} from '@/types/geo';
 import type {MapOverlay, OverlayLayer} from '@/types/mapView';
 
 import type {EventPath, PathKind} from './eventPaths';
+
+/** Further out, pins would hide each other and the paths. */
+export const MIN_PIN_ZOOM = 14.6;
 
 interface PathStyle {
   colorName: ColorName;
@@ -120,6 +130,35 @@ export function buildActivePathOverlay(
           'circle-color': colors.selection,
           'circle-radius': 5,
           'circle-stroke-color': colors.selectionOutline,
+          'circle-stroke-width': 2,
+        },
+      },
+    ],
+  };
+}
+
+/** Replaces the facility pins below MIN_PIN_ZOOM. */
+export function buildFacilityDotsOverlay(facilities: Facility[]): MapOverlay {
+  const features = facilities.map(facility =>
+    createPointFeature(facility, {
+      id: facility.id,
+      color: MAP_COLORS[FACILITY_COLORS[facility.category]],
+    }),
+  );
+  return {
+    id: 'facility-dots',
+    slot: 'pins',
+    isPressable: true,
+    data: createFeatureCollection(features),
+    layers: [
+      {
+        id: 'facility-dot',
+        type: 'circle',
+        maxzoom: MIN_PIN_ZOOM,
+        paint: {
+          'circle-color': ['get', 'color'],
+          'circle-radius': 5,
+          'circle-stroke-color': ON_MAP_COLOR,
           'circle-stroke-width': 2,
         },
       },

@@ -9,8 +9,10 @@ import type {MapOverlay} from '@/types/mapView';
 import type {EventPath} from './eventPaths';
 import {
   buildAreaOverlay,
+  buildFacilityDotsOverlay,
   buildPathsOverlay,
   buildWarningsOverlay,
+  MIN_PIN_ZOOM,
 } from './overlays';
 import {useFacilityWarnings} from './queries';
 
@@ -52,5 +54,16 @@ export function useEventOverlays({
     selectedId: selectedFacilityId,
     isDimmed: isPathEditor,
   });
-  return [areaOverlay, pathsOverlay, warningsOverlay, facilitiesOverlay];
+  const pinsOverlay = useMemo(() => {
+    const layers = facilitiesOverlay.layers.map(layer => ({
+      ...layer,
+      minzoom: MIN_PIN_ZOOM,
+    }));
+    return {...facilitiesOverlay, layers};
+  }, [facilitiesOverlay]);
+  const dotsOverlay = useMemo(
+    () => buildFacilityDotsOverlay(facilities ?? []),
+    [facilities],
+  );
+  return [areaOverlay, pathsOverlay, warningsOverlay, dotsOverlay, pinsOverlay];
 }

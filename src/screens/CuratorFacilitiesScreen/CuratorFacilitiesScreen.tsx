@@ -96,6 +96,14 @@ function FacilityMap({
     centerMap(square);
   }
 
+  function handleMapPress(position: LatLon) {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else if (!editor.isSaving) {
+      placeDraft(position);
+    }
+  }
+
   function nudgeDraft(square: Square) {
     editor.changeDraft({position: getSquareCenter(square)});
     mapRef.current?.showSquare(square);
@@ -114,9 +122,7 @@ function FacilityMap({
       mapRef={mapRef}
       content={{event, facilities, paths, selectedFacilityId: draft?.id}}
       selectedSquare={selectedSquare}
-      onPress={position =>
-        Keyboard.isVisible() ? Keyboard.dismiss() : placeDraft(position)
-      }
+      onPress={handleMapPress}
       // Opening another facility would discard the unsaved changes.
       onFeaturePress={editor.isDirty ? undefined : ({id}) => selectFacility(id)}
       title={t(

@@ -10,7 +10,7 @@ function buildLine(pointCount: number) {
 
 test('splits a line over the point limit into paths that share a point', () => {
   const {paths} = buildImportPlan(
-    {places: [], lines: [buildLine(5001)]},
+    {places: [], unresolved: [], lines: [buildLine(5001)]},
     NO_CONTENTS,
   );
 
@@ -22,7 +22,7 @@ test('splits a line over the point limit into paths that share a point', () => {
 
 test('keeps a line at the point limit whole', () => {
   const {paths} = buildImportPlan(
-    {places: [], lines: [buildLine(5000)]},
+    {places: [], unresolved: [], lines: [buildLine(5000)]},
     NO_CONTENTS,
   );
 
@@ -31,7 +31,7 @@ test('keeps a line at the point limit whole', () => {
 
 test('leaves out a line that the event already has', () => {
   const plan = buildImportPlan(
-    {places: [], lines: [buildLine(3)]},
+    {places: [], unresolved: [], lines: [buildLine(3)]},
     {facilities: [], paths: [{id: 'path-1', points: buildLine(3)}]},
   );
 

@@ -26,7 +26,7 @@ export function CoverField({eventId, cover}: Props) {
         <View>
           <EventCover
             event={{id: eventId, coverUrl: cover.previewUrl}}
-            className="h-32 rounded-card"
+            className="h-28 rounded-card"
           />
           <View className="absolute bottom-2 right-2 flex-row gap-2">
             <IconButton
@@ -47,7 +47,7 @@ export function CoverField({eventId, cover}: Props) {
         <Touchable
           aria-label={t('curator.cover.add')}
           onPress={cover.pickImage}
-          className="min-h-32 items-center justify-center gap-1 rounded-card bg-brand-tint p-4">
+          className="min-h-28 items-center justify-center gap-1 rounded-card bg-brand-tint p-4">
           <Icon icon={ImagePlus} tone="brand" size={28} />
           <Text variant="bodyStrong" tone="brand">
             {t('curator.cover.add')}

@@ -1,18 +1,17 @@
-import {useEffect, useMemo, useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {FloatingHeader} from '@/components/FloatingHeader';
 import type {MapCanvasHandle} from '@/components/map/types';
-import {getBboxOfPoints, isInBbox} from '@/geo';
 import {RADII} from '@/theme/tokens';
 
 import type {EventMapContent} from '../useEventOverlays';
-import {DraftMap} from './DraftMap';
+import {DraftMap, getSiteBbox} from './DraftMap';
 
 const MAP_HEIGHT_FRACTION = 0.34;
-const PIN_HEIGHT = 32;
-const FIT_OPTIONS = {margin: 28, maxZoom: 16};
+// The margin keeps pins clear of the floating buttons.
+const FIT_OPTIONS = {margin: 88, maxZoom: 16};
 
 interface Props {
   content: EventMapContent;
@@ -26,14 +25,10 @@ export function MapHeaderFrame({content, headerAction, children}: Props) {
   const {height} = useWindowDimensions();
   const mapRef = useRef<MapCanvasHandle>(null);
   const {facilities, event} = content;
-  const bbox = useMemo(() => {
-    const positions = facilities?.filter(facility =>
-      isInBbox(facility, event.bbox),
-    );
-    return getBboxOfPoints(positions ?? []) ?? event.bbox;
-  }, [facilities, event.bbox]);
 
-  useEffect(() => mapRef.current?.fitBounds(bbox, FIT_OPTIONS), [bbox]);
+  useEffect(() => {
+    mapRef.current?.fitBounds(getSiteBbox(event.bbox, facilities), FIT_OPTIONS);
+  }, [event.bbox, facilities]);
 
   return (
     <View className="flex-1 bg-surface" style={{paddingBottom: insets.bottom}}>
@@ -42,7 +37,7 @@ export function MapHeaderFrame({content, headerAction, children}: Props) {
           ref={mapRef}
           content={content}
           isInteractive={false}
-          padding={{top: insets.top + PIN_HEIGHT, bottom: RADII.sheet}}
+          padding={{top: insets.top, bottom: RADII.sheet}}
         />
       </View>
       <FloatingHeader action={headerAction} />

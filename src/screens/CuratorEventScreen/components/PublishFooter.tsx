@@ -53,10 +53,10 @@ export function PublishFooter({event, warningCount}: Props) {
       />
     );
   }
-  if (!event.hasUnpublishedChanges) {
+  const hasFailed = build?.status === 'failed';
+  if (!event.hasUnpublishedChanges && !hasFailed) {
     return null;
   }
-  const hasFailed = build?.status === 'failed';
   return (
     <View className="gap-2 px-gutter py-3">
       {hasFailed && (
