@@ -73,14 +73,14 @@ test('refuses an archive that ends inside an entry', async () => {
   });
 });
 
-test('reads at most 32 KiB at a time', async () => {
+test('reads at most 16 KiB at a time', async () => {
   const fileSystem = new FakeFileSystem();
   const readBytes = jest.spyOn(fileSystem, 'readBytes');
 
   await unpackBytes(zipSync({tiles: generateBytes(500_000)}), fileSystem);
 
   const lengths = readBytes.mock.calls.map(([, , length]) => length);
-  expect(Math.max(...lengths)).toBe(32_768);
+  expect(Math.max(...lengths)).toBe(16_384);
 });
 
 test('lets timers run when decoding is slow', async () => {

@@ -6,7 +6,7 @@ import type {FileSystem} from '@/types/services';
 import {PackError, throwIfAborted} from './PackError';
 
 // One block and its output are all that is held in memory.
-const BLOCK_BYTES = 32 * 1024;
+const BLOCK_BYTES = 16 * 1024;
 // The clock is read after each slice, which Hermes inflates in a few milliseconds.
 const SLICE_BYTES = 4 * 1024;
 const TIME_SLICE_MS = 8;

@@ -15,7 +15,8 @@ export function usePackDownloads(): void {
   const installer = usePackInstaller();
 
   const reportResult = useEffectEvent(({event, state}: OfflinePack) => {
-    if (navigation.getState().routes.at(-1)?.name === 'Events') {
+    // Outside a screen, the state is undefined until the first navigation.
+    if (navigation.getState()?.routes.at(-1)?.name === 'Events') {
       return;
     }
     const {title} = event;

@@ -27,8 +27,7 @@ export const events = {
   },
   empty: {
     title: 'No events just now',
-    message:
-      'Festivals and markets appear here once their maps are published. Check again before you travel.',
+    message: 'Festivals and markets appear here once their maps are published.',
     action: 'Check again',
   },
   catalogOffline: 'No connection. Downloaded maps still work.',
@@ -52,7 +51,7 @@ export const events = {
     unpacking: 'Setting up',
   },
   failure: {
-    noConnection: 'The connection was lost. What has arrived is kept.',
+    noConnection: 'Connection lost. Your progress is kept.',
     serverError: 'Squarely couldn’t send the map. Try again in a moment.',
     withdrawn: 'This event has been withdrawn.',
     diskFull: 'There isn’t enough space on this phone. Free some, then retry.',

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {renderWithEvents} from '@test/packs/renderWithEvents';
-import {advanceTime, press} from '@test/renderApp';
+import {advanceTime, press, renderApp} from '@test/renderApp';
 import {hangUntilAborted, loseConnection} from '@test/server/routes/events';
 
 const LARGE_PACK = {tileBytes: 1_300_000};
@@ -67,7 +67,7 @@ test('explains a lost connection', async () => {
   await startDownload(loseConnection);
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'The connection was lost. What has arrived is kept.',
+    'Connection lost. Your progress is kept.',
   );
 });
 
@@ -105,6 +105,17 @@ test('finishes a download after the user has left the screen', async () => {
 
   expect(
     screen.getByText('Midnight Garden is ready to use offline'),
+  ).toBeOnTheScreen();
+});
+
+test('finishes an interrupted download at the next launch', async () => {
+  const {server, services} = await startDownload(hangUntilAborted);
+  screen.unmount();
+
+  await renderApp({server, services});
+
+  expect(
+    await screen.findByText('Midnight Garden is ready to use offline'),
   ).toBeOnTheScreen();
 });
 

@@ -5,7 +5,6 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Facility} from '@/api/events';
-import {buildFacilitiesOverlay} from '@/basemap';
 import {BottomPanel} from '@/components/BottomPanel';
 import {EventHeader} from '@/components/event/EventHeader';
 import {
@@ -16,11 +15,12 @@ import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {isInBbox} from '@/geo';
 import {useActiveMap} from '@/hooks/useActiveMap';
+import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {usePlaces} from '@/hooks/useLocalStore';
-import {usePackSource} from '@/hooks/useMapSource';
+import {useMapSource, usePackSource} from '@/hooks/useMapSource';
 import {useInstalledPacks} from '@/hooks/usePacks';
+import {useActivePings} from '@/hooks/usePings';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
-import {useTheme} from '@/hooks/useTheme';
 import {usePickNearest} from '@/modals/usePickNearest';
 import {findPacksAt} from '@/packs';
 import {getSquareAt, getSquareCenter} from '@/square';
@@ -31,6 +31,7 @@ import {StartChooser} from './components/StartChooser';
 import {useRouteOverlay} from './useRouteOverlay';
 import {useRouteStart} from './useRouteStart';
 import {useWalkPlan} from './useWalkPlan';
+import {usePingMarkers} from '../MapScene/pings/usePingMarkers';
 
 const INITIAL_ZOOM = 16;
 const NO_FACILITIES: Facility[] = [];
@@ -40,7 +41,6 @@ export function WalkingRouteScreen({
 }: ScreenProps<'WalkingRoute'>) {
   const {destination, destinationName, facilityId, eventId} = params;
   const {t} = useTranslation();
-  const {scheme} = useTheme();
   const insets = useSafeAreaInsets();
   const pickNearest = usePickNearest();
   const mapRef = useRef<MapCanvasHandle>(null);
@@ -63,30 +63,29 @@ export function WalkingRouteScreen({
     packs[0];
   const plan = useWalkPlan(pack, start, destination);
 
-  const source = usePackSource(pack);
+  const packSource = usePackSource(pack);
+  // A pack has no tiles around a distant start.
+  const wideSource = useMapSource(destination).source;
+  const pings = usePingMarkers(useActivePings());
   const activeMap = useActiveMap();
   const facilities = pack?.manifest.facilities ?? NO_FACILITIES;
   const facility = facilities.find(({id}) => id === facilityId);
   const pins = [...facilities, ...usePlaces(activeMap?.id)];
   const routeOverlay = useRouteOverlay(mapRef, plan, start, destination);
   const placesOverlay = usePlacesOverlay(activeMap);
-  const facilitiesOverlay = useMemo(
-    () =>
-      buildFacilitiesOverlay({
-        facilities,
-        scheme,
-        selectedId: facilityId,
-        isDimmed: !isChoosing,
-      }),
-    [facilities, scheme, facilityId, isChoosing],
-  );
+  const facilitiesOverlay = useFacilitiesOverlay(facilities, {
+    selectedId: facilityId,
+    isDimmed: !isChoosing,
+  });
 
   const getMapCenter = () => mapRef.current?.getCamera().center ?? destination;
 
   function startAtPin(pinId: string | undefined) {
     const pin = pins.find(({id}) => id === pinId);
-    if (pin) {
-      startState.startAt(pin);
+    const ping = pings.find(({id}) => id === pinId);
+    const position = pin ?? (ping && getSquareCenter(ping.square));
+    if (position) {
+      startState.startAt(position);
     }
   }
 
@@ -108,10 +107,11 @@ export function WalkingRouteScreen({
     <View className="flex-1">
       <MapCanvas
         ref={mapRef}
-        source={source}
+        source={plan.problem === 'startOutside' ? wideSource : packSource}
         initialView={{center: destination, zoom: INITIAL_ZOOM}}
         accessibilityLabel={t('route.mapLabel')}
         overlays={compact([routeOverlay, facilitiesOverlay, placesOverlay])}
+        pings={pings}
         selectedSquare={facility ? null : square}
         padding={{
           top: insets.top + FLOATING_HEADER_HEIGHT,

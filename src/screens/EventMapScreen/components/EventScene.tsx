@@ -5,12 +5,11 @@ import {View} from 'react-native';
 
 import type {Facility, FacilityCategory} from '@/api/events';
 import type {SquareSelection} from '@/atoms/mapFocus';
-import {buildFacilitiesOverlay} from '@/basemap';
 import {EventHeader} from '@/components/event/EventHeader';
 import {IconButton} from '@/components/IconButton';
 import {getBboxOfPoints, isInBbox} from '@/geo';
+import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {usePackSource} from '@/hooks/useMapSource';
-import {useTheme} from '@/hooks/useTheme';
 import {MapSwitcherChip} from '@/modals/maps/MapSwitcherChip';
 import {usePickNearest} from '@/modals/usePickNearest';
 import type {InstalledPack, PackManifest} from '@/packs';
@@ -36,7 +35,6 @@ function createSelection(facility: Facility): SquareSelection {
 export function EventScene({pack}: {pack: InstalledPack}) {
   const {event, facilities} = pack.manifest;
   const {t} = useTranslation();
-  const {scheme} = useTheme();
   const scene = useMapScene(event.id);
   const source = usePackSource(pack);
   const pickNearest = usePickNearest();
@@ -56,11 +54,7 @@ export function EventScene({pack}: {pack: InstalledPack}) {
       ),
     [facilities, isFiltered, categories, selectedId],
   );
-  const overlay = useMemo(
-    () =>
-      buildFacilitiesOverlay({facilities: shownFacilities, scheme, selectedId}),
-    [shownFacilities, scheme, selectedId],
-  );
+  const overlay = useFacilitiesOverlay(shownFacilities, {selectedId});
 
   function selectFacility(facilityId: string | undefined) {
     const facility = facilities.find(({id}) => id === facilityId);

@@ -13,7 +13,12 @@ import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {usePacks} from '@/hooks/usePacks';
 import {useRemovePack} from '@/modals/useRemovePack';
-import {getStoredBytes} from '@/packs';
+import {getStoredBytes, type OfflinePack} from '@/packs';
+
+/** While its update is unfinished, an installed pack is still just out of date. */
+function getShownState({installed, state}: OfflinePack): OfflinePack['state'] {
+  return installed && state !== 'ready' ? 'stale' : state;
+}
 
 export function OfflineStorageSection() {
   const {t} = useTranslation();
@@ -40,7 +45,7 @@ export function OfflineStorageSection() {
             <EventCover event={pack.event} className="h-11 w-11 rounded-tile" />
           }
           title={pack.event.title}
-          subtitle={t(`events.storage.state.${pack.state}`, {
+          subtitle={t(`events.storage.state.${getShownState(pack)}`, {
             size: formatSize(getStoredBytes(pack)),
           })}
           subtitleLineCount={2}
