@@ -8,7 +8,12 @@ import {downloadArchive} from './downloadArchive';
 import {PackError, throwIfAborted} from './PackError';
 import {getEventDirectory, pruneDirectory, readManifest} from './packFiles';
 import type {PackStore} from './PackStore';
-import type {InstalledPack, OfflinePack, PackFailure} from './types';
+import type {
+  InstalledPack,
+  OfflinePack,
+  PackFailure,
+  PackProgress,
+} from './types';
 import {unpackArchive} from './unpackArchive';
 
 export interface InstallContext {
@@ -179,7 +184,7 @@ export class InstallJob {
     return pack;
   }
 
-  private updatePack(changes: Partial<OfflinePack>): void {
+  private updatePack(changes: PackProgress): void {
     throwIfAborted(this.controller.signal);
     this.context.store.updatePack(this.eventId, changes);
   }

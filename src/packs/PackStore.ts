@@ -6,7 +6,7 @@ import {Emitter} from '@/sync/Emitter';
 import {createScopedStorage, readJson, writeJson} from '@/sync/storage';
 import type {KeyValueStorage} from '@/types/services';
 
-import type {InstalledPack, OfflinePack} from './types';
+import type {InstalledPack, OfflinePack, PackProgress} from './types';
 
 // Raise the format version, and migrate the old keys, when OfflinePack changes.
 const STORAGE_PREFIX = 'packs/v1/';
@@ -58,10 +58,17 @@ export class PackStore {
     this.savePack({...NO_PROGRESS, event, state, installed});
   }
 
-  updatePack(eventId: string, changes: Partial<OfflinePack>): void {
+  updatePack(eventId: string, changes: PackProgress): void {
     const pack = this.getPack(eventId);
-    if (pack) {
-      this.savePack({...pack, ...changes});
+    if (!pack) {
+      return;
+    }
+    const updatedPack = {...pack, ...changes};
+    try {
+      this.savePack(updatedPack);
+    } catch {
+      // A full disk must still be reported. The stored state resumes at the next start.
+      this.setPacks([...this.getOtherPacks(eventId), updatedPack]);
     }
   }
 

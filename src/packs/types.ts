@@ -37,3 +37,5 @@ export interface OfflinePack {
   /** Usable in every state, so that an update cannot take the map away. */
   installed: InstalledPack | null;
 }
+
+export type PackProgress = Partial<Omit<OfflinePack, 'installed'>>;

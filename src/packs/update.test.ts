@@ -136,6 +136,20 @@ describe('keeps the installed version when', () => {
     await expectFirstVersionAfterFailure('diskFull');
   });
 
+  test('the disk is too full to store the new state', async () => {
+    device.installer.download(publishUpdate());
+    jest.spyOn(device.storage, 'set').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
+
+    await device.waitUntilIdle();
+
+    expect(device.pack).toMatchObject({
+      failure: 'diskFull',
+      installed: {path: 'packs/event-1/v1'},
+    });
+  });
+
   test('the SHA-256 differs', async () => {
     corruptNextChunk();
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {FACILITIES} from '@test/packs/fixtures';
@@ -99,6 +99,17 @@ test('names a tapped facility and its category in the Square sheet', async () =>
 
   expect(screen.getByRole('heading', {name: 'Medical tent'})).toBeOnTheScreen();
   expect(screen.getByText('First aid')).toBeOnTheScreen();
+});
+
+test('finds a facility by name with no connection', async () => {
+  await openEvent();
+  act(() => app.services.network.setOnline(false));
+
+  await press('Search this event');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'medical');
+  await press(/^Medical tent/);
+
+  expect(screen.getByRole('heading', {name: 'Medical tent'})).toBeOnTheScreen();
 });
 
 test('draws the active map’s places too', async () => {

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {encodeSquareCode, getSquareAt} from '@/square';
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {FACILITIES, getSitePosition} from '@test/packs/fixtures';
 import {renderWithEvents} from '@test/packs/renderWithEvents';
@@ -52,6 +53,22 @@ describe('inside a pack', () => {
     await walkFromMapHome(getSitePosition(100, 100));
 
     expectHeading('3 min');
+  });
+
+  test('routes to a crew member’s ping', async () => {
+    const {server, account} = app;
+    const sender = server.addUser({displayName: 'Mika'});
+    const map = server.addMap(account);
+    server.addMember(map, sender);
+    const squareCode = encodeSquareCode(getSquareAt(FACILITIES.mainStage));
+    const ping = server.addPing(map, sender, {squareCode});
+    await advanceTime(1000);
+    grantLocation(SITE_CENTER);
+
+    fakeMap.pressFeature('pings', ping.id);
+    await press('Walk here');
+
+    expectHeading('2 min');
   });
 
   test('says when no path reaches the destination', async () => {

@@ -20,9 +20,9 @@ import {DownloadButton} from './DownloadButton';
 import {DownloadFailure} from './DownloadFailure';
 import {DownloadProgress} from './DownloadProgress';
 
-// The button drops below the text when large type leaves the text too narrow.
+// The button drops below the text on a narrow screen or with large type.
 const ROW_CLASSES = 'flex-row flex-wrap items-center gap-3';
-const TEXT_COLUMN_CLASSES = 'grow basis-32 gap-0.5';
+const TEXT_COLUMN_CLASSES = 'grow basis-[136px] gap-0.5';
 
 interface Props {
   event: EventMap;
