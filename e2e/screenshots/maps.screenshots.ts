@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import {MAX_MAP_COUNT} from '@/api/limits';
 import {MAP_COLOR_NAMES} from '@/modals/maps/mapColors';
 
+import {FESTIVAL} from '../../dev/seed/events';
 import {
   DELIVERIES,
   FESTIVAL_CREW,
@@ -10,10 +11,11 @@ import {
   QUIET_CORNERS,
   QUIET_CORNERS_INTRODUCTION,
 } from '../../dev/seed/maps';
-import {expect, test} from '../support/fixtures';
+import {downloadEvent, test} from '../support/eventFixtures';
+import {expect} from '../support/fixtures';
 import {captureScreen, padMapSeed, padText} from '../support/screenshots';
 
-test('the switcher and the list', async ({createUser, openPhone}) => {
+test('the switcher and the list', async ({addEvent, createUser, openPhone}) => {
   const user = await createUser();
   const mika = await createUser('Mika');
   await user.createMap(padMapSeed(DELIVERIES));
@@ -25,7 +27,10 @@ test('the switcher and the list', async ({createUser, openPhone}) => {
   ]);
   const market = await mika.createMap({title: 'Sunday market', colour: 'pink'});
   await mika.addMembers(market, [user]);
+  await addEvent({...FESTIVAL, title: 'Lantern Nights'});
   const phone = await openPhone(user);
+  await downloadEvent(phone, 'Lantern Nights');
+  await phone.press('Back');
 
   await phone.press(/switch map$/);
   await captureScreen(phone, 'map-switcher');

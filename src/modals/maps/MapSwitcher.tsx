@@ -16,7 +16,7 @@ import {SectionHeading} from '@/components/SectionHeading';
 import {Text} from '@/components/Text';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useMaps} from '@/hooks/useLocalStore';
-import {useInstalledPacks} from '@/hooks/usePacks';
+import {usePacks} from '@/hooks/usePacks';
 
 import {INITIAL_ROW_COUNT, MapOptionList} from './MapOptionList';
 import {MapRow} from './MapRow';
@@ -101,7 +101,9 @@ export function MapSwitcher({onChoose}: Props) {
 function EventRows({onChoose}: Props) {
   const {t} = useTranslation();
   const formatDates = useFormatEventDates();
-  const events = useInstalledPacks().map(pack => pack.manifest.event);
+  const events = usePacks()
+    .filter(pack => pack.installed)
+    .map(pack => pack.event);
   return (
     <>
       {events.length > 0 && (

@@ -23,21 +23,13 @@ export function getAllowedActions(map: PlaceMap): MapActionName[] {
   const hasLink = map.shareSlug !== null;
 
   if (map.role === 'member') {
-    return compact<MapActionName>([
-      'showOnMap',
-      'members',
-      hasLink && 'shareLink',
-      'import',
-      'export',
-      'leave',
-    ]);
+    return ['showOnMap', 'members', 'shareLink', 'import', 'export', 'leave'];
   }
   return compact<MapActionName>([
     'showOnMap',
     'edit',
     !isGuide && 'invite',
-    !isGuide && map.memberCount === 1 && 'publish',
-    isGuide && 'editGuide',
+    isGuide ? 'editGuide' : 'publish',
     'shareLink',
     hasLink && 'resetLink',
     isGuide && 'unpublish',

@@ -1,10 +1,5 @@
-import intersection from 'lodash/intersection';
-
 import type {MapKind, PlaceMap} from '@/api/types';
-import {
-  getAllowedActions,
-  type MapActionName,
-} from '@/modals/maps/getAllowedActions';
+import type {MapActionName} from '@/modals/maps/getAllowedActions';
 
 const OWNER_ACTIONS: Record<MapKind, MapActionName[]> = {
   personal: ['showOnMap', 'invite', 'publish'],
@@ -15,9 +10,7 @@ const OWNER_ACTIONS: Record<MapKind, MapActionName[]> = {
 
 /** The actions that are shown as tiles, the main one first. The menu has the rest. */
 export function getTileActions(map: PlaceMap): MapActionName[] {
-  const candidates: MapActionName[] =
-    map.role === 'member'
-      ? ['showOnMap', 'members', 'shareLink']
-      : OWNER_ACTIONS[map.kind];
-  return intersection(candidates, getAllowedActions(map));
+  return map.role === 'member'
+    ? ['showOnMap', 'members', 'shareLink']
+    : OWNER_ACTIONS[map.kind];
 }
