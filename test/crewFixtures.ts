@@ -2,7 +2,8 @@ import range from 'lodash/range';
 
 import type {Account} from '@/api/types';
 
-import {press, renderApp} from './renderApp';
+import {openMapDetail} from './mapScreens';
+import {renderApp} from './renderApp';
 import {InMemoryServer} from './server/InMemoryServer';
 
 export type Crew = ReturnType<typeof createCrew>;
@@ -29,13 +30,12 @@ export function listMaps({server}: Crew, account: Account): string[] {
   });
 }
 
-export async function openMapDetail(
+export async function renderMapDetail(
   {server}: Crew,
   account: Account,
   title = 'Festival crew',
 ) {
   const services = await renderApp({server, account});
-  await press(/switch map$/);
-  await press(`Places in ${title}`);
+  await openMapDetail(title);
   return services;
 }

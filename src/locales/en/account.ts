@@ -1,6 +1,6 @@
 export const account = {
   delete: {
-    introduction: 'This happens straight away and can’t be undone.',
+    introduction: 'This is immediate and can’t be undone.',
     export: {
       title: 'Export your data first',
       message: 'Keep a copy of your places',
@@ -136,7 +136,7 @@ export const account = {
     introduction: 'Squarely is built on work that others share freely.',
     openFailed: 'No browser could open {{url}}',
     openStreetMap:
-      'Search, street names and walking paths use data © OpenStreetMap contributors, under the Open Database Licence.',
+      'Search, street names and walking paths use data from OpenStreetMap contributors, under the Open Database Licence.',
     sections: {
       mapData: 'Map data',
       words: 'The words in addresses',

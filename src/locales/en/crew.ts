@@ -61,7 +61,7 @@ export const crew = {
       action: 'Cancel this invite',
       title: 'Cancel this invite?',
       message:
-        'Every invite link and code for this map stops working. People who have already joined stay on it.',
+        'Every invite link and code for this map stops working. People who have joined stay on it.',
       confirm: 'Cancel invite',
       cancel: 'Keep invite',
     },

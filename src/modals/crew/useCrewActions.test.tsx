@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {
   createCrew,
   listMaps,
-  openMapDetail,
+  renderMapDetail,
   type Crew,
 } from '@test/crewFixtures';
 import {press} from '@test/renderApp';
@@ -17,7 +17,7 @@ beforeEach(() => {
 describe('invite', () => {
   beforeEach(async () => {
     crew.server.addMap(crew.owner, {title: 'Picnics'});
-    await openMapDetail(crew, crew.owner, 'Picnics');
+    await renderMapDetail(crew, crew.owner, 'Picnics');
     await press('Invite');
   });
 
@@ -40,7 +40,7 @@ describe('leave', () => {
     server.addPlace(map, {visibility: 'crew'});
     server.addPlace(map, {ownerId: member.id, visibility: 'crew'});
     server.addPlace(map, {ownerId: member.id, visibility: 'private'});
-    await openMapDetail(crew, member);
+    await renderMapDetail(crew, member);
     await press('More actions');
     await press('Leave map');
   });
@@ -69,7 +69,7 @@ describe('leave', () => {
 describe('deleteSharedMap', () => {
   beforeEach(async () => {
     crew.server.addPlace(crew.map);
-    await openMapDetail(crew, crew.owner);
+    await renderMapDetail(crew, crew.owner);
     await press('More actions');
     await press('Delete map');
   });

@@ -3,7 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {
   addMembers,
   createCrew,
-  openMapDetail,
+  renderMapDetail,
   type Crew,
 } from '@test/crewFixtures';
 import {advanceTime, press} from '@test/renderApp';
@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 async function openInvite() {
-  const services = await openMapDetail(crew, crew.owner);
+  const services = await renderMapDetail(crew, crew.owner);
   await press('Invite');
   await advanceTime();
   return services;
@@ -106,7 +106,7 @@ test('keeps the link on screen when revoking fails', async () => {
 });
 
 test('creates the link once the connection returns', async () => {
-  const {network} = await openMapDetail(crew, crew.owner);
+  const {network} = await renderMapDetail(crew, crew.owner);
   act(() => network.setOnline(false));
   await press('Invite');
   expect(await screen.findByText(/^Check your signal/)).toBeVisible();

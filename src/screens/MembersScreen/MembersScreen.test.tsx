@@ -5,7 +5,7 @@ import {
   addMembers,
   createCrew,
   listMaps,
-  openMapDetail,
+  renderMapDetail,
   type Crew,
 } from '@test/crewFixtures';
 import {advanceTime, press} from '@test/renderApp';
@@ -17,7 +17,7 @@ beforeEach(() => {
 });
 
 async function openMembers(account) {
-  await openMapDetail(crew, account);
+  await renderMapDetail(crew, account);
   await press(/^People on this map/);
 }
 
