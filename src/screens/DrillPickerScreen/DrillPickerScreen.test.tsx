@@ -112,7 +112,7 @@ test('goes back one level with the Android back button', async () => {
   await tapCell(YARD);
   const [, handleBackPress] = addListener.mock.lastCall;
 
-  act(() => void handleBackPress());
+  act(handleBackPress);
 
   expect(getReopenLabels()).toEqual(['Change region']);
 });

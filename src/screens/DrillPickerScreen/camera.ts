@@ -18,6 +18,8 @@ const MIN_REGION_WIDTH = 14;
 /** Fills the screen at MIN_REGION_WIDTH. */
 const REGION_GRID_RADIUS_M = 450_000;
 const CELL_FIT_OPTIONS = {margin: 4, maxZoom: MAX_ZOOM};
+/** The space below a cell for the map's attribution, as a fraction of the cell's height. */
+const ATTRIBUTION_CLEARANCE = 0.1;
 
 function getRegionWidth({center, zoom}: Camera): number {
   return CELL_SIZES_M.region / getMetersPerPoint(center.lat, zoom);
@@ -46,7 +48,9 @@ export function getRegionGridLines(camera: Camera): GridLine[] {
 export function showLevel(map: MapCanvasHandle, state: DrillState): void {
   const parent = state.chosenCells.at(-1);
   if (parent) {
-    map.fitBounds(getCellBounds(parent), CELL_FIT_OPTIONS);
+    const [west, south, east, north] = getCellBounds(parent);
+    const clearance = (north - south) * ATTRIBUTION_CLEARANCE;
+    map.fitBounds([west, south - clearance, east, north], CELL_FIT_OPTIONS);
   } else {
     map.easeTo(getRegionCamera(state.cursor));
   }

@@ -46,7 +46,19 @@ export function buildCellGridOverlay(
       {
         id: 'drill-grid-lines',
         type: 'line',
-        paint: {'line-color': PALETTES[scheme].grid, 'line-opacity': 0.24},
+        paint: {
+          'line-color': PALETTES[scheme].grid,
+          // The spot level has three times as many lines, so they are fainter.
+          'line-opacity': [
+            'interpolate',
+            ['linear'],
+            ['zoom'],
+            15,
+            0.24,
+            16,
+            0.14,
+          ],
+        },
       },
     ],
   };

@@ -25,7 +25,7 @@ export function SearchScreen({navigation, route}: ScreenProps<'Search'>) {
   const insets = useSafeAreaInsets();
   const {serverUrl} = useServices();
   const openItem = useOpenItem(route.params);
-  const deviceItems = useDeviceItems();
+  const deviceItems = useDeviceItems(mapCenter);
   const [fieldText, setFieldText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
 

@@ -1,10 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {decodeSquareCode} from '@/square';
+import {decodeSquareCode, getSquareAt} from '@/square';
 import {buildPosition} from '@test/factories';
 import {createFakeServices} from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {installPack} from '@test/packs/fixtures';
+import {getSitePosition, installPack} from '@test/packs/fixtures';
 import {advanceTime, press} from '@test/renderApp';
 import {
   getHeadings,
@@ -82,6 +82,26 @@ describe('saved places', () => {
     expect(screen.getByRole('button', {name: 'Edit'})).toBeOnTheScreen();
   });
 
+  test('lists equally good matches nearest first', async () => {
+    await renderSearch((server, account) => {
+      const map = server.addMap(account);
+      for (const [name, eastM] of [
+        ['Gate A', -200],
+        ['Gate B', 0],
+        ['Gate C', 200],
+      ]) {
+        server.addPlace(map, {
+          name,
+          ...buildPosition(getSquareAt(getSitePosition(eastM, 0))),
+        });
+      }
+    });
+
+    await searchText('gate');
+
+    expect(screen.getAllByText(/^Gate /)[0]).toHaveTextContent('Gate B');
+  });
+
   test('shows the rest of a long section on request', async () => {
     await renderSearch((server, account) => {
       const map = server.addMap(account);
@@ -121,14 +141,14 @@ describe('pings', () => {
 });
 
 describe('facilities', () => {
-  async function renderWithPack() {
+  async function renderWithPack(seed?) {
     const services = createFakeServices();
     await installPack(services, {});
-    await renderSearch(addDeliveries, services);
+    await renderSearch(seed, services);
   }
 
   async function renderEventSearch() {
-    await renderWithPack();
+    await renderWithPack(addDeliveries);
     await press('Back');
     await press('Events');
     await press('Open Midnight Garden');
@@ -161,12 +181,12 @@ describe('facilities', () => {
     await press('Close');
 
     expect(
-      screen.getByRole('button', {name: 'Search this event'}),
+      await screen.findByRole('button', {name: 'Search this event'}),
     ).toBeOnTheScreen();
   });
 
   test('lists facilities after places on Map home', async () => {
-    await renderWithPack();
+    await renderWithPack(addDeliveries);
 
     await searchText('toilets');
 

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {press, renderApp} from '@test/renderApp';
 import {
@@ -112,7 +112,7 @@ test('restores cleared searches with Undo', async () => {
   await openResults('ateneum');
   await press('Clear all recent searches');
 
-  await press('Undo');
+  fireEvent.press(screen.getByText('Undo'));
 
   expect(getRecentNames()).toEqual(['Ateneum']);
 });

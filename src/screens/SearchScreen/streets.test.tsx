@@ -68,6 +68,14 @@ describe('requests', () => {
     expect(getSentTexts(server)).toEqual([]);
   });
 
+  test('sends a house number that a comma joins to its postcode', async () => {
+    const {server} = await renderSearch();
+
+    await searchText('Mikonkatu 8,00100');
+
+    expect(getSentTexts(server)).toEqual(['Mikonkatu 8,00100']);
+  });
+
   test('keeps the newer results when an older reply arrives late', async () => {
     const {server} = await renderSearch();
     const olderReply = server.faults.holdNextReply('GET /search');

@@ -13,7 +13,7 @@ const DEBOUNCE_MS = 400;
 const MIN_TEXT_LENGTH = 3;
 const STALE_TIME_MS = 60_000;
 /** Part of a link or of coordinates, which stays on the device even while unfinished. */
-const LOCATION_FRAGMENT = /:\/\/|\d°|\d[.,]\d{3}/;
+const LOCATION_FRAGMENT = /:\/\/|^\W*\d{1,3}(?:[.,]\d{4}|° ?\d)/;
 
 export interface SearchInput {
   text: string;
@@ -77,6 +77,6 @@ export function useGazetteerLookup({
     status: getStatus(),
     results: canFetch ? (query.data ?? []) : [],
     error: query.error,
-    retry: () => void query.refetch(),
+    retry: () => query.refetch(),
   };
 }

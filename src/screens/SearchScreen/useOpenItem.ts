@@ -1,3 +1,4 @@
+import {StackActions} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 
 import {mapFocusAtom} from '@/atoms/mapFocus';
@@ -48,7 +49,7 @@ export function useOpenItem({
   return item => {
     if (returnsTo) {
       const params = {foundSquareCode: encodeSquareCode(item.square)};
-      navigation.popTo(returnsTo, params, {merge: true});
+      navigation.dispatch(StackActions.popTo(returnsTo, params, {merge: true}));
       return;
     }
     addRecentSearch(item);

@@ -4,6 +4,8 @@ import {useMapCamera} from '@/components/map/useMapCamera';
 import {unprojectFromScreen} from '@/geo';
 import type {LatLon} from '@/types/geo';
 
+const ATTRIBUTION_HEIGHT = 22;
+
 interface Props {
   /** Receives null when the touch ends. */
   onTouch: (position: LatLon | null) => void;
@@ -12,7 +14,7 @@ interface Props {
 
 /** Follows one finger over a full-screen map, in place of the map's own gestures. */
 export function TouchSurface({onTouch, onRelease}: Props) {
-  const {camera, size} = useMapCamera();
+  const {camera, size, padding} = useMapCamera();
 
   // On Android, locationX is relative to whichever view the finger has moved onto.
   function getPosition({nativeEvent}: GestureResponderEvent): LatLon {
@@ -24,7 +26,8 @@ export function TouchSurface({onTouch, onRelease}: Props) {
     <View
       testID="drill-touch-surface"
       collapsable={false}
-      className="absolute inset-0"
+      className="absolute inset-x-0 top-0"
+      style={{bottom: padding.bottom + ATTRIBUTION_HEIGHT}}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={event => onTouch(getPosition(event))}

@@ -23,6 +23,7 @@ import {STREETS_SECTION_ID, type SearchResults} from '../useSearchResults';
 
 /** Keeps a long section from pushing the streets far down the list. */
 const COLLAPSED_ITEM_COUNT = 4;
+const ALWAYS_EXPANDED_IDS = [STREETS_SECTION_ID];
 
 type Row = {key: string} & (
   | {type: 'heading' | 'expander'; section: SearchSection}
@@ -61,12 +62,7 @@ export function ResultList({text, results, mapCenter, onOpen}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [expanded, setExpanded] = useState({
-    text,
-    sectionIds: [STREETS_SECTION_ID],
-  });
-  const expandedIds =
-    expanded.text === text ? expanded.sectionIds : [STREETS_SECTION_ID];
+  const [expandedIds, setExpandedIds] = useState(ALWAYS_EXPANDED_IDS);
   const isEmpty =
     !isLoading && !problem && sections.every(({items}) => items.length === 0);
   const rows = isEmpty
@@ -76,6 +72,7 @@ export function ResultList({text, results, mapCenter, onOpen}: Props) {
       );
 
   useEffect(() => {
+    setExpandedIds(ALWAYS_EXPANDED_IDS);
     listRef.current?.scrollToTop();
   }, [text]);
 
@@ -102,7 +99,7 @@ export function ResultList({text, results, mapCenter, onOpen}: Props) {
           label={t('search.showMore', {
             count: items.length - COLLAPSED_ITEM_COUNT,
           })}
-          onPress={() => setExpanded({text, sectionIds: [...expandedIds, id]})}
+          onPress={() => setExpandedIds([...expandedIds, id])}
         />
       ))
       .with({type: 'status'}, () => (

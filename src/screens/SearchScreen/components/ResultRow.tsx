@@ -107,7 +107,7 @@ function PlaceRow({item: {place, square}, ...props}: RowProps<PlaceItem>) {
   }
   const details = [
     joinDetails(formatShortAddress(getSquareAddress(square)), map.title),
-    place.note,
+    joinDetails(place.street, place.note),
   ];
   return (
     <ListRow

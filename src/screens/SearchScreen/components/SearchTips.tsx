@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Ear from 'lucide-react-native/icons/ear';
 import Link from 'lucide-react-native/icons/link';
 import Signpost from 'lucide-react-native/icons/signpost';
-import SquareIcon from 'lucide-react-native/icons/square';
+import SquareDot from 'lucide-react-native/icons/square-dot';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -11,7 +11,7 @@ import {SectionHeading} from '@/components/SectionHeading';
 import {Text} from '@/components/Text';
 
 const TIPS = [
-  {id: 'address', icon: SquareIcon},
+  {id: 'address', icon: SquareDot},
   {id: 'partial', icon: Ear},
   {id: 'street', icon: Signpost},
   {id: 'places', icon: Bookmark},
