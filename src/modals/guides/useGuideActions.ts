@@ -33,6 +33,7 @@ export function useGuideActions() {
       isDestructive: true,
     });
     if (isConfirmed) {
+      showToast(t('guides.unpublish.pending'));
       unpublishAction.mutate(id);
     }
   }
@@ -49,6 +50,7 @@ export function useGuideActions() {
       isDestructive: true,
     });
     if (isConfirmed) {
+      showToast(t('guides.resetLink.pending'));
       resetAction.mutate(id);
     }
   }
