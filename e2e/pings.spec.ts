@@ -14,8 +14,7 @@ test('acceptance 7: a 15-minute ping is gone for all members after 16 minutes', 
   const senderPhone = await openPhone(sender);
   const phones = [senderPhone, await openPhone(member)];
   for (const phone of phones) {
-    await phone.page.clock.install();
-    await phone.launch();
+    await phone.installClock();
   }
 
   await senderPhone.tapMap({lat: 60.17445, lon: 24.9452});
@@ -23,6 +22,7 @@ test('acceptance 7: a 15-minute ping is gone for all members after 16 minutes', 
   await senderPhone.getField('Message').fill('By the big oak');
   await senderPhone.press('Ping 1 person');
   await senderPhone.press('Done');
+  await senderPhone.press('Not now');
 
   for (const phone of phones) {
     await expect(phone.getText('By the big oak')).toBeVisible();

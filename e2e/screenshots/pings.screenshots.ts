@@ -31,6 +31,7 @@ test('pings of a crew', async ({createUser, openPhone}) => {
     });
   }
   const phone = await openPhone(user);
+  await phone.installClock();
   await captureScreen(phone, 'ping-home');
 
   await phone.press('1 more ping');
@@ -43,7 +44,6 @@ test('pings of a crew', async ({createUser, openPhone}) => {
   await phone.getField('Message').fill(padText('On my way', 60));
   await captureScreen(phone, 'ping-composer');
 
-  await phone.page.clock.install();
   await phone.setSwitches({isOffline: true});
   await phone.press('Ping 2 people');
   await captureScreen(phone, 'ping-sending');

@@ -41,6 +41,13 @@ export class Phone {
     );
   }
 
+  /** Restarts the app on a clock that `page.clock` can advance. */
+  async installClock(): Promise<void> {
+    await this.page.clock.install();
+    await this.launch();
+    await expect(this.map).toBeVisible();
+  }
+
   async requestCode(email: string): Promise<void> {
     await this.getField('Email address').fill(email);
     await this.press('Email me a code');

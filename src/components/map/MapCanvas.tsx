@@ -123,13 +123,13 @@ export function MapCanvas({
         selectedSquare={selectedSquare}
         pings={pings}
       />
+      <MapCameraContext.Provider value={mapCamera}>
+        {children}
+      </MapCameraContext.Provider>
       <MapAttribution
         attribution={source.attribution}
         padding={frame.padding}
       />
-      <MapCameraContext.Provider value={mapCamera}>
-        {children}
-      </MapCameraContext.Provider>
     </View>
   );
 }

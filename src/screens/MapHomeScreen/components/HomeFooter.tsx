@@ -1,24 +1,33 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {SquareTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {SkeletonRows} from '@/components/Skeleton';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useLocalStore, usePlaces} from '@/hooks/useLocalStore';
+import {useActivePings} from '@/hooks/usePings';
 import {useSyncStatus} from '@/hooks/useSyncStatus';
 import {FLOATING_STYLE} from '@/theme/styles';
 
 import {PlaceCarousel} from './PlaceCarousel';
 import type {MapSceneState} from '../../MapScene/useMapScene';
 
+// Below this height, a ping card and the place cards would leave no map.
+const SHORT_WINDOW_HEIGHT = 700;
+
 export function HomeFooter({scene}: {scene: MapSceneState}) {
   const {t} = useTranslation();
   const map = useActiveMap();
   const places = usePlaces(map?.id);
+  const hasPings = useActivePings().length > 0;
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const hasPulled = useLocalStore(store => store.hasPulled());
   const isLoading = useSyncStatus() === 'syncing' && !hasPulled;
 
+  if (hasPings && (places.length === 0 || isShortWindow)) {
+    return null;
+  }
   if (map && places.length > 0) {
     return (
       <PlaceCarousel
