@@ -80,7 +80,7 @@ export const events = {
     update: 'Update map',
     listNearest: 'List facilities, nearest first',
     nearestTitle: 'Nearest first',
-    nearestMessage: 'In a straight line from the middle of the map.',
+    nearestMessage: 'Measured from the middle of the map.',
     showMore: 'Show more',
     savedPlace: 'Saved place',
     missingTitle: 'This map isn’t on this phone',

@@ -12,6 +12,8 @@ export const route = {
   planning: 'Finding the way',
   offset: '{{distance}} {{direction}}',
   noOffset: 'Right here',
+  noRoute: 'No route here',
+  measureHint: 'Tap the map to measure',
   straightLine: 'In a straight line',
   direction: {
     north: 'north',
@@ -25,8 +27,7 @@ export const route = {
   },
   choose: {
     title: 'Where do you start?',
-    hint: 'Tap the map, or a pin, to set the start.',
-    measureHint: 'Tap a start on the map for the distance and direction.',
+    hint: 'Tap the map or a pin.',
     myLocation: 'My location',
     list: 'Pick from a list',
     listTitle: 'Start from',
@@ -34,7 +35,7 @@ export const route = {
   },
   problem: {
     outsidePacks:
-      'Routes work inside downloaded event maps. Here, your maps app can lead you to the square.',
+      'Routes need a downloaded event map. Your maps app can take you there.',
     startOutside: 'The start is outside this event’s map.',
     noPath: 'No walking path in this area.',
     unreadable:

@@ -206,9 +206,17 @@ describe('outside any pack', () => {
     await walkFromMapHome(OUTSIDE_SITE);
 
     expect(
-      screen.getByText(/^Routes work inside downloaded/),
+      screen.getByText(/^Routes need a downloaded event map/),
     ).toBeOnTheScreen();
     expectHeading('2 km east');
+  });
+
+  test('measures from a tap when no start is known', async () => {
+    await walkFromMapHome(OUTSIDE_SITE, OUTSIDE_SITE);
+
+    fakeMap.pressGround(getSitePosition(2000, 300));
+
+    expectHeading('300 m south');
   });
 
   test('opens the destination in the maps app, even without a start', async () => {

@@ -98,11 +98,8 @@ export function WalkingRouteScreen({
     startAtPin(picked?.id);
   }
 
-  const panelProps = {
-    startState,
-    plan,
-    destination: {square, name: destinationName, category: facility?.category},
-  };
+  // Outside any pack a start is optional, so Open in maps comes first.
+  const hasChooser = pack ? isChoosing : startState.isChanging;
   return (
     <View className="flex-1">
       <MapCanvas
@@ -110,7 +107,11 @@ export function WalkingRouteScreen({
         source={plan.problem === 'startOutside' ? wideSource : packSource}
         initialView={{center: destination, zoom: INITIAL_ZOOM}}
         accessibilityLabel={t('route.mapLabel')}
-        overlays={compact([routeOverlay, facilitiesOverlay, placesOverlay])}
+        overlays={compact([
+          routeOverlay,
+          facilitiesOverlay,
+          isChoosing && placesOverlay,
+        ])}
         pings={pings}
         selectedSquare={facility ? null : square}
         padding={{
@@ -137,13 +138,21 @@ export function WalkingRouteScreen({
           alwaysBounceVertical={false}
           className="grow-0"
           contentContainerClassName="gap-3 px-gutter">
-          {isChoosing ? (
+          {hasChooser ? (
             <StartChooser
-              {...panelProps}
+              startState={startState}
               onList={pins.length > 0 ? listPins : undefined}
             />
           ) : (
-            <RouteDetails {...panelProps} />
+            <RouteDetails
+              startState={startState}
+              plan={plan}
+              destination={{
+                square,
+                name: destinationName,
+                category: facility?.category,
+              }}
+            />
           )}
         </ScrollView>
       </BottomPanel>

@@ -82,6 +82,7 @@ export function useRouteStart(options: Options) {
     canLocate,
     /** Whether a tap on the map sets the start. */
     isChoosing: isChanging || (!start && !isLocating),
+    isChanging,
     setIsChanging,
     startAt,
     startAtDevice,

@@ -102,8 +102,10 @@ export function EventScene({pack}: {pack: InstalledPack}) {
         <>
           <View
             pointerEvents="box-none"
-            className="absolute bottom-9 left-4 right-32 items-start">
-            <MapSwitcherChip />
+            className="absolute bottom-9 left-4 right-32 flex-row">
+            <View className="shrink">
+              <MapSwitcherChip />
+            </View>
           </View>
           {facilities.length > 0 && (
             <IconButton

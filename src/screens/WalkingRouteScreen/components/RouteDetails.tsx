@@ -12,12 +12,20 @@ import type {Route} from '@/routing';
 import {getSquareCenter} from '@/square';
 import type {LatLon} from '@/types/geo';
 
-import type {PanelProps} from '../types';
+import type {Destination} from '../types';
+import type {RouteStartState} from '../useRouteStart';
+import type {WalkPlan} from '../useWalkPlan';
 import {MapsAppFallback} from './MapsAppFallback';
 import {PanelHeading} from './PanelHeading';
 import {RouteEnds} from './RouteEnds';
 
-export function RouteDetails({startState, plan, destination}: PanelProps) {
+interface Props {
+  startState: RouteStartState;
+  plan: WalkPlan;
+  destination: Destination;
+}
+
+export function RouteDetails({startState, plan, destination}: Props) {
   const {t} = useTranslation();
   const {start} = startState;
 
@@ -31,6 +39,13 @@ export function RouteDetails({startState, plan, destination}: PanelProps) {
           from={getSquareCenter(start.square)}
           to={getSquareCenter(destination.square)}
         />
+      );
+    }
+    if (startState.isChoosing) {
+      return (
+        <Text role="heading" variant="heading">
+          {t('route.noRoute')}
+        </Text>
       );
     }
     return (
@@ -52,6 +67,7 @@ export function RouteDetails({startState, plan, destination}: PanelProps) {
       <PanelHeading>{renderSummary()}</PanelHeading>
       <RouteEnds
         start={start}
+        startHint={startState.isChoosing ? t('route.measureHint') : ''}
         destination={destination}
         onChangeStart={() => startState.setIsChanging(true)}
       />

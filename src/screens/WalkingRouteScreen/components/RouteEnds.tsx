@@ -18,11 +18,22 @@ import type {RouteStart} from '../useRouteStart';
 
 interface Props {
   start: RouteStart | null;
+  /** Shown in place of the address while there is no start. */
+  startHint: string;
   destination: Destination;
   onChangeStart: () => void;
 }
 
-export function RouteEnds({start, destination, onChangeStart}: Props) {
+function formatSquare(square: Square): string {
+  return formatShortAddress(getSquareAddress(square));
+}
+
+export function RouteEnds({
+  start,
+  startHint,
+  destination,
+  onChangeStart,
+}: Props) {
   const {t} = useTranslation();
   const {category, name, square} = destination;
   return (
@@ -31,7 +42,7 @@ export function RouteEnds({start, destination, onChangeStart}: Props) {
         icon={start?.isDevicePosition ? LocateFixed : CircleDot}
         iconTone="brand"
         title={t(start?.isDevicePosition ? 'route.deviceStart' : 'route.start')}
-        square={start?.square}
+        detail={start ? formatSquare(start.square) : startHint}
         action={
           <Button
             variant="plain"
@@ -46,7 +57,7 @@ export function RouteEnds({start, destination, onChangeStart}: Props) {
       <RouteEndRow
         icon={category ? FACILITY_ICONS[category] : MapPin}
         title={name ?? t('route.destination')}
-        square={square}
+        detail={formatSquare(square)}
       />
     </View>
   );
@@ -56,11 +67,11 @@ interface RowProps {
   icon: LucideIcon;
   iconTone?: Tone;
   title: string;
-  square: Square | undefined;
+  detail: string;
   action?: ReactNode;
 }
 
-function RouteEndRow({icon, iconTone, title, square, action}: RowProps) {
+function RouteEndRow({icon, iconTone, title, detail, action}: RowProps) {
   return (
     <View className="min-h-14 flex-row items-center gap-3">
       <Icon icon={icon} tone={iconTone} />
@@ -70,11 +81,9 @@ function RouteEndRow({icon, iconTone, title, square, action}: RowProps) {
         <Text variant="bodyStrong" numberOfLines={1} className="shrink">
           {title}
         </Text>
-        {square && (
-          <Text variant="detail" tone="muted" className="shrink">
-            {formatShortAddress(getSquareAddress(square))}
-          </Text>
-        )}
+        <Text variant="detail" tone="muted" className="shrink">
+          {detail}
+        </Text>
       </View>
       {action}
     </View>

@@ -8,20 +8,19 @@ import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
 import {useBackButton} from '@/hooks/useBackButton';
 
-import type {PanelProps} from '../types';
-import {MapsAppFallback} from './MapsAppFallback';
 import {PanelHeading} from './PanelHeading';
+import type {RouteStartState} from '../useRouteStart';
 
-interface Props extends PanelProps {
+interface Props {
+  startState: RouteStartState;
   /** Omitted when there is no facility or place to list. */
   onList?: () => void;
 }
 
-export function StartChooser({startState, plan, destination, onList}: Props) {
+export function StartChooser({startState, onList}: Props) {
   const {t} = useTranslation();
   const isFocused = useIsFocused();
   const {start, canLocate, isLocating, startAtDevice} = startState;
-  const isOutsidePacks = plan.problem === 'outsidePacks';
   const keepStart = () => startState.setIsChanging(false);
   useBackButton(keepStart, start !== null && isFocused);
 
@@ -32,7 +31,7 @@ export function StartChooser({startState, plan, destination, onList}: Props) {
           {t('route.choose.title')}
         </Text>
         <Text variant="detail" tone="muted">
-          {t(isOutsidePacks ? 'route.choose.measureHint' : 'route.choose.hint')}
+          {t('route.choose.hint')}
         </Text>
       </PanelHeading>
       {(canLocate || onList) && (
@@ -59,9 +58,6 @@ export function StartChooser({startState, plan, destination, onList}: Props) {
             />
           )}
         </View>
-      )}
-      {isOutsidePacks && !start && (
-        <MapsAppFallback problem="outsidePacks" destination={destination} />
       )}
     </>
   );
