@@ -1,8 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {advanceTime, press} from '@test/renderApp';
 import {renderCuratorEvent} from '@test/renderCurator';
+import {pressSearchKey, searchText} from '@test/renderSearch';
 
 async function openAreaPicker() {
   const context = await renderCuratorEvent();
@@ -29,9 +30,8 @@ test('frames a position that is found in search', async () => {
   await openAreaPicker();
 
   await press('Find the venue');
-  fireEvent.changeText(screen.getByRole('searchbox'), '61.498, 23.761');
-  await advanceTime();
-  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await searchText('61.498, 23.761');
+  await pressSearchKey();
   await screen.findByRole('button', {name: 'Use this area'});
 
   expect(fakeMap.getCamera().center.lon).toBeCloseTo(23.761, 3);

@@ -3,6 +3,7 @@ import range from 'lodash/range';
 
 import {advanceTime, press} from '@test/renderApp';
 import {MAIN_STAGE, renderCuratorEvent} from '@test/renderCurator';
+import {pressSearchKey, searchText} from '@test/renderSearch';
 
 const SITE_GPX = `<gpx xmlns="http://www.topografix.com/GPX/1/1">
   <wpt lat="60.174" lon="24.946"><name>East block</name><sym>Restroom</sym></wpt>
@@ -103,9 +104,8 @@ test('imports a row with no position once it is found in search', async () => {
   const {event} = await previewRows(['North exit,,']);
 
   await press('Find North exit');
-  fireEvent.changeText(screen.getByRole('searchbox'), '60.174, 24.946');
-  await advanceTime();
-  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await searchText('60.174, 24.946');
+  await pressSearchKey();
   await press('Import 1 facility');
 
   expect(event.facilities).toMatchObject([

@@ -29,7 +29,7 @@ export function EventSummary({event}: {event: CuratorEvent}) {
 
   return (
     <View className="gap-2 px-gutter pb-1">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" numberOfLines={2}>
         {event.title}
       </Text>
       <View className="flex-row flex-wrap items-center gap-2">
