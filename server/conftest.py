@@ -8,6 +8,7 @@ from knox.models import AuthToken
 from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory
+from geodata.tests.builders import write_tile_archive
 
 
 @pytest.fixture(autouse=True)
@@ -83,3 +84,13 @@ def clock(time_machine):
     """Stops the clock at 2027-06-01T12:00:00Z. `clock.shift()` advances it."""
     time_machine.move_to(datetime(2027, 6, 1, 12, tzinfo=UTC), tick=False)
     return time_machine
+
+
+@pytest.fixture
+def small_basemap(settings, tmp_path):
+    """A basemap of three tiles, one of which covers the area of EventFactory."""
+    settings.BASEMAP_PATH = write_tile_archive(
+        tmp_path / "basemap.pmtiles",
+        {(0, 0, 0): b"world", (14, 9329, 4757): b"event area", (14, 100, 100): b"elsewhere"},
+        {"name": "Test map", "tiles": ["https://tiles.test/{z}/{x}/{y}"]},
+    )

@@ -3510,6 +3510,11 @@ components:
             $ref: '#/components/schemas/PlaceOperationRequest'
           maxItems: 200
           minItems: 1
+        sentAt:
+          type: string
+          format: date-time
+          description: The device's clock now. If it is fast, visibility changes are
+            backdated.
       required:
       - operations
     PlaceBatchResult:

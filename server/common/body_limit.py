@@ -2,6 +2,7 @@ from collections.abc import Callable
 from typing import Any
 
 from django.conf import settings
+from django.core.exceptions import RequestDataTooBig
 from django.http import HttpRequest, HttpResponse
 from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -23,11 +24,22 @@ class BodyLimitMiddleware:
         return self.get_response(request)
 
     def process_view(self, request: HttpRequest, view: Any, *_: Any) -> HttpResponse | None:
+        if "Transfer-Encoding" in request.headers:
+            return _set_content_length(request)
         view_class = getattr(view, "view_class", None)
         max_body_bytes = getattr(view_class, "max_body_bytes", settings.DATA_UPLOAD_MAX_MEMORY_SIZE)
         if int(request.headers.get("Content-Length") or 0) > max_body_bytes:
             return build_too_large_error(max_body_bytes).to_response()
         return None
+
+
+def _set_content_length(request: HttpRequest) -> HttpResponse | None:
+    """DRF reads a chunked body as empty, which would drop the conditions of a deletion."""
+    try:
+        request.META["CONTENT_LENGTH"] = str(len(request.body))
+    except RequestDataTooBig:
+        return build_too_large_error(settings.DATA_UPLOAD_MAX_MEMORY_SIZE).to_response()
+    return None
 
 
 class UploadLimitMiddleware:

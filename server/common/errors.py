@@ -92,6 +92,19 @@ class MethodNotAllowedError(ApiError):
     message = "This route does not accept the request method."
 
 
+class ConflictError(ApiError):
+    status_code = 409
+
+
+class IdConflictError(ConflictError):
+    code = ErrorCode.ID_CONFLICT
+    message = "The id belongs to another account’s record."
+
+
+class GoneError(ApiError):
+    status_code = 410
+
+
 class RequestTooLargeError(ApiError):
     status_code = 413
     code = ErrorCode.REQUEST_TOO_LARGE

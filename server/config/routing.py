@@ -9,6 +9,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from starlette.routing import Mount, Router
 
 from common.body_limit import UploadLimitMiddleware
+from common.content_type import ContentTypeMiddleware
 from common.file_server import FileServer
 from realtime.consumers import UpdatesConsumer
 
@@ -20,7 +21,7 @@ def create_router(django_application: Callable[..., Awaitable[None]]) -> Protoco
             Mount("/media", FileServer(settings.MEDIA_ROOT)),
         ],
         redirect_slashes=False,
-        default=UploadLimitMiddleware(django_application),
+        default=ContentTypeMiddleware(UploadLimitMiddleware(django_application)),
     )
     socket_router = URLRouter(
         [

@@ -1,4 +1,4 @@
-from common.errors import ApiError, ErrorCode, NotFoundError
+from common.errors import ConflictError, ErrorCode, NotFoundError
 from events.limits import MAX_FACILITY_COUNT
 
 
@@ -6,20 +6,17 @@ class EventNotFoundError(NotFoundError):
     message = "This event is no longer available."
 
 
-class FacilityLimitReachedError(ApiError):
-    status_code = 409
+class FacilityLimitReachedError(ConflictError):
     code = ErrorCode.FACILITY_LIMIT_REACHED
     message = f"An event can have up to {MAX_FACILITY_COUNT:,} facilities."
 
 
-class BuildInProgressError(ApiError):
-    status_code = 409
+class BuildInProgressError(ConflictError):
     code = ErrorCode.BUILD_IN_PROGRESS
     message = "This event is being published. Wait for that to finish."
 
 
-class EventIsPublishedError(ApiError):
-    status_code = 409
+class EventIsPublishedError(ConflictError):
     code = ErrorCode.EVENT_IS_PUBLISHED
     message = "Withdraw this event before deleting it."
 

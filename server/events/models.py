@@ -101,6 +101,7 @@ class PackBuild(models.Model):
     progress = models.FloatField(default=0)
     failure_reason = models.TextField(blank=True)
     deadline = models.DateTimeField(default=get_build_deadline)
+    heartbeat_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
         return f"{self.event}: {self.status}"

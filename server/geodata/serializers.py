@@ -35,16 +35,19 @@ class BasemapSerializer(TilesetSerializer):
     defaultView = DefaultViewSerializer(source="default_view")
 
 
-class SearchQuerySerializer(serializers.Serializer):
-    q = TextField(max_length=MAX_SEARCH_TEXT_LENGTH, allow_blank=True)
+class OptionalPositionSerializer(serializers.Serializer):
     lat = LatitudeField(required=False)
     lon = LongitudeField(required=False)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if ("lat" in attrs) != ("lon" in attrs):
             missing_field = "lon" if "lat" in attrs else "lat"
-            raise serializers.ValidationError({missing_field: "Send lat and lon together."})
+            raise serializers.ValidationError({missing_field: "lat and lon must be sent together."})
         return attrs
+
+
+class SearchQuerySerializer(OptionalPositionSerializer):
+    q = TextField(max_length=MAX_SEARCH_TEXT_LENGTH, allow_blank=True)
 
 
 class SearchResultSerializer(serializers.Serializer):

@@ -1,4 +1,4 @@
-from common.errors import ApiError, ErrorCode, NotFoundError, PermissionDeniedError
+from common.errors import ConflictError, ErrorCode, GoneError, NotFoundError, PermissionDeniedError
 from maps.limits import MAX_MAPS_PER_USER, MAX_MEMBERS_PER_MAP, MAX_PLACES_PER_MAP
 
 
@@ -33,10 +33,6 @@ class GuideNotFoundError(NotFoundError):
     message = "This link no longer leads to a guide."
 
 
-class ConflictError(ApiError):
-    status_code = 409
-
-
 class MapLimitReachedError(ConflictError):
     code = ErrorCode.MAP_LIMIT_REACHED
     message = f"You can have up to {MAX_MAPS_PER_USER} maps. Delete or leave one first."
@@ -65,15 +61,6 @@ class MapHasMembersError(ConflictError):
 class GuideTakesNoInvitesError(ConflictError):
     code = ErrorCode.MAP_KIND_CONFLICT
     message = "A guide can’t have members. Unpublish it to invite people."
-
-
-class IdConflictError(ConflictError):
-    code = ErrorCode.ID_CONFLICT
-    message = "The id belongs to another account’s record."
-
-
-class GoneError(ApiError):
-    status_code = 410
 
 
 class PlaceDeletedError(GoneError):

@@ -1,5 +1,4 @@
-from common.errors import ErrorCode, PermissionDeniedError
-from maps.errors import ConflictError
+from common.errors import ConflictError, ErrorCode, PermissionDeniedError
 
 
 class MapNotSharedError(ConflictError):

@@ -5,7 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
-from maps.errors import IdConflictError
+from common.errors import IdConflictError
 from maps.models import MapKind
 from maps.services.locks import lock_membership
 from maps.services.revisions import renew_revisions

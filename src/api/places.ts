@@ -11,5 +11,6 @@ export async function sendPlaceOperations(
   client: ApiClient,
   operations: PlaceOperation[],
 ): Promise<PlaceOperationResult[]> {
-  return (await client.post('/places/batch', {operations})).data.results;
+  const body = {operations, sentAt: new Date().toISOString()};
+  return (await client.post('/places/batch', body)).data.results;
 }

@@ -40,7 +40,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 1,
 }
 CELERY_TASK_IGNORE_RESULT = True
-# A task whose worker dies is delivered again, so every task is idempotent.
+# A task can be delivered twice, so every task must be idempotent.
 CELERY_TASK_ACKS_LATE = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
@@ -50,4 +50,6 @@ CELERY_BEAT_SCHEDULE = {
         "task": "accounts.tasks.purge_credentials",
         "schedule": crontab(minute="5"),
     },
+    # Redis redelivers a dead worker's task only after an hour, and a restart can empty the queue.
+    "requeue-stalled-builds": {"task": "events.tasks.requeue_stalled_builds", "schedule": 15},
 }

@@ -60,6 +60,25 @@ def test_body_of_undeclared_length_is_cut_off_at_the_upload_limit(http_client):
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
+def test_body_of_undeclared_length_is_read(http_client):
+    response = http_client.post(
+        "/api/auth/code",
+        content=iter([b'{"email": "kaisa"}']),
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert response.json()["fields"] == {"email": ["Enter a valid email address."]}
+
+
+@pytest.mark.parametrize("parameter", ["name*=unknown''%41", "charset=hex", "charset=zlib"])
+def test_unusable_content_type_encoding_is_a_400(http_client, parameter):
+    response = http_client.post(
+        "/api/auth/code", content="{}", headers={"Content-Type": f"application/json; {parameter}"}
+    )
+
+    assert (response.status_code, response.json()["code"]) == (400, "invalid_request")
+
+
 def test_path_with_a_line_break_gets_the_api_error_shape(http_client):
     assert http_client.get("/api/a%0Ab").json()["code"] == "not_found"
 

@@ -4,6 +4,7 @@ import uuid
 
 import django.contrib.postgres.fields
 import django.db.models.deletion
+import django.utils.timezone
 from django.db import migrations, models
 
 import events.models
@@ -114,6 +115,7 @@ class Migration(migrations.Migration):
                 ("progress", models.FloatField(default=0)),
                 ("failure_reason", models.TextField(blank=True)),
                 ("deadline", models.DateTimeField(default=events.models.get_build_deadline)),
+                ("heartbeat_at", models.DateTimeField(default=django.utils.timezone.now)),
             ],
         ),
         migrations.CreateModel(

@@ -9,10 +9,12 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from django.core.files.base import ContentFile, File
-from django.db import transaction
+from django.db import OperationalError, transaction
 from django.db.models import QuerySet, prefetch_related_objects
+from django.utils import timezone
 
 from events.errors import EventNotFoundError, PackBuildError
+from events.limits import BUILD_HEARTBEAT_TIMEOUT
 from events.models import ACTIVE_BUILD_STATUSES, BuildStatus, Event, PackBuild, Publication
 from events.packs.builder import write_pack
 from events.services.drafts import delete_file_on_commit, lock_event
@@ -29,7 +31,20 @@ def fail_builds(reason: str, **filters: Any) -> None:
 
 
 def record_progress(build_id: int, progress: float) -> None:
-    list_active_builds().filter(pk=build_id).update(status=BuildStatus.RUNNING, progress=progress)
+    list_active_builds().filter(pk=build_id).update(
+        status=BuildStatus.RUNNING, progress=progress, heartbeat_at=timezone.now()
+    )
+
+
+def claim_stalled_builds() -> list[int]:
+    """Return the ids of the builds that have lost their worker or task, and reset their timers."""
+    now = timezone.now()
+    stalled_builds = list_active_builds().filter(
+        heartbeat_at__lt=now - BUILD_HEARTBEAT_TIMEOUT, deadline__gte=now
+    )
+    build_ids = list(stalled_builds.values_list("pk", flat=True))
+    PackBuild.objects.filter(pk__in=build_ids).update(heartbeat_at=now)
+    return build_ids
 
 
 def run_build(*, build_id: int) -> None:
@@ -49,6 +64,8 @@ def run_build(*, build_id: int) -> None:
             store_publication(build_id, publication, pack_path)
     except (PackBuildError, EventNotFoundError) as error:
         fail_builds(str(error), pk=build_id)
+    except OperationalError:
+        logger.exception("Pack build %d lost its database connection and stays active.", build_id)
     except Exception:
         logger.exception("Pack build %d failed.", build_id)
         fail_builds("The pack could not be built or stored. Try again.", pk=build_id)

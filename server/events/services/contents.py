@@ -7,12 +7,11 @@ from django.db import IntegrityError, transaction
 from django.db.models import QuerySet
 from rest_framework.exceptions import ValidationError
 
-from common.errors import NotFoundError
+from common.errors import IdConflictError, NotFoundError
 from events.errors import FacilityLimitReachedError
 from events.limits import MAX_FACILITY_COUNT, MAX_PATH_COUNT
 from events.models import DrawnPath, Event, Facility
 from events.services.drafts import lock_event, record_edit
-from maps.errors import IdConflictError
 
 Row = TypeVar("Row", Facility, DrawnPath)
 

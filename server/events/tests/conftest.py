@@ -2,16 +2,12 @@ import pytest
 
 from accounts.tests.factories import UserFactory
 from events.tests.factories import EventFactory
-from geodata.tests.builders import OsmFile, write_tile_archive
+from geodata.tests.builders import OsmFile
 
 
 @pytest.fixture(autouse=True)
-def _use_small_basemap(settings, tmp_path):
-    settings.BASEMAP_PATH = write_tile_archive(
-        tmp_path / "basemap.pmtiles",
-        {(0, 0, 0): b"world", (14, 9329, 4757): b"event area", (14, 100, 100): b"elsewhere"},
-        {"name": "Test map", "tiles": ["https://tiles.test/{z}/{x}/{y}"]},
-    )
+def _use_small_basemap(small_basemap):
+    """Applies the fixture to every test of this app."""
 
 
 @pytest.fixture

@@ -3,11 +3,12 @@ from pathlib import Path
 from unittest.mock import Mock
 
 import pytest
+from django import db
 from django.core.files.storage import default_storage
 from kombu.exceptions import OperationalError
 
 from events.services import builds
-from events.tasks import build_pack
+from events.tasks import build_pack, requeue_stalled_builds
 from events.tests.factories import FacilityFactory
 
 
@@ -181,3 +182,21 @@ def test_task_delivered_twice_publishes_once(task_queue, publish_event, list_cat
     build_pack(*task_queue.call_args.args)
 
     assert list_catalog() == [("Park Festival", 1)]
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "expected_count"), [(29, 1), (31, 2), (601, 1)])
+def test_stalled_build_is_queued_again_until_its_deadline(
+    clock, task_queue, publish_event, elapsed_seconds, expected_count
+):
+    publish_event()
+    clock.shift(elapsed_seconds)
+
+    requeue_stalled_builds()
+
+    assert task_queue.call_count == expected_count
+
+
+def test_build_stays_active_after_a_lost_database_connection(publish_event, monkeypatch):
+    monkeypatch.setattr(builds, "write_pack", Mock(side_effect=db.OperationalError))
+
+    assert publish_event()["build"]["status"] == "running"

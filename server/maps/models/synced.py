@@ -1,14 +1,24 @@
 import uuid
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 
 from django.db import models
 from django.utils import timezone
+
+UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 def clamp_to_server_clock(client_time: datetime | None) -> datetime:
     """Keeps a device with a fast clock from winning every later conflict."""
     now = timezone.now()
     return min(client_time or now, now)
+
+
+def correct_to_server_clock(client_time: datetime | None, clock_skew: timedelta) -> datetime:
+    """Also subtracts a positive clock_skew, as clamping dates a queued write from its arrival."""
+    if client_time and clock_skew > timedelta(0):
+        # The lower bound keeps the subtraction within the range of datetime.
+        client_time = max(client_time, UNIX_EPOCH + clock_skew) - clock_skew
+    return clamp_to_server_clock(client_time)
 
 
 class SyncedModel(models.Model):

@@ -69,6 +69,11 @@ class PlaceBatchSerializer(serializers.Serializer):
     operations = serializers.ListField(
         child=PlaceOperationField(), min_length=1, max_length=MAX_BATCH_OPERATIONS
     )
+    sentAt = serializers.DateTimeField(
+        source="sent_at",
+        required=False,
+        help_text="The device's clock now. If it is fast, visibility changes are backdated.",
+    )
 
 
 class OperationResultSerializer(serializers.Serializer):

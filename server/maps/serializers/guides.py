@@ -1,8 +1,7 @@
-from typing import Any
-
 from rest_framework import serializers
 
-from common.fields import EnumField, LatitudeField, LongitudeField, TextField
+from common.fields import EnumField, TextField
+from geodata.serializers import MAX_SEARCH_TEXT_LENGTH, OptionalPositionSerializer
 from maps import limits
 from maps.models import MapColour, ReportReason
 from maps.serializers.places import GuidePlaceSerializer
@@ -36,19 +35,11 @@ class GuidePageSerializer(serializers.Serializer):
     nextPage = serializers.IntegerField(source="next_page", allow_null=True)
 
 
-class GuideQuerySerializer(serializers.Serializer):
-    lat = LatitudeField(required=False)
-    lon = LongitudeField(required=False)
+class GuideQuerySerializer(OptionalPositionSerializer):
     q = TextField(
-        source="query", max_length=limits.MAX_QUERY_LENGTH, allow_blank=True, required=False
+        source="query", max_length=MAX_SEARCH_TEXT_LENGTH, allow_blank=True, required=False
     )
     page = serializers.IntegerField(min_value=1, max_value=limits.MAX_PAGE, required=False)
-
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if ("lat" in attrs) != ("lon" in attrs):
-            missing_field = "lon" if "lat" in attrs else "lat"
-            raise serializers.ValidationError({missing_field: "lat and lon must be sent together."})
-        return attrs
 
 
 class GuidePublishSerializer(serializers.Serializer):

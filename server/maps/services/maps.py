@@ -6,7 +6,9 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.models import User
-from maps.errors import IdConflictError, MapDeletedError, MapHasMembersError, MapHasNewPlacesError
+from common.errors import IdConflictError
+from maps.errors import MapDeletedError, MapHasMembersError, MapHasNewPlacesError
+from maps.limits import MAX_PLACES_PER_MAP, MAX_TITLE_LENGTH
 from maps.models import Map, MapKind, MapTombstone, Membership, Place, PlaceTombstone, Role
 from maps.models.synced import clamp_to_server_clock
 from maps.services.locks import lock_all_maps, lock_owned_map, lock_user
@@ -30,7 +32,10 @@ def create_map(
     is_default: bool = False,
     updated_at: datetime | None = None,
 ) -> CreateMapResult:
-    """Creates a personal map. A retry, or a second default map, resolves to the existing one."""
+    """Creates a personal map. A retry, or a second default map, resolves to the existing one.
+
+    A full default map is succeeded by a new one, so that a refused place always has a map.
+    """
     lock_user(user)
 
     if existing_map := Map.objects.filter(id=map_id).first():
@@ -43,7 +48,10 @@ def create_map(
     if not is_default:
         check_map_limit(user)
     elif default_map := Map.objects.filter(owner=user, is_default=True).first():
-        return CreateMapResult(default_map.id, is_created=False)
+        if Place.objects.filter(map=default_map).count() < MAX_PLACES_PER_MAP:
+            return CreateMapResult(default_map.id, is_created=False)
+        _clear_default_flag(default_map)
+        title = _append_title_number(user, title)
 
     created_at = clamp_to_server_clock(updated_at)
     Map.objects.create(
@@ -57,6 +65,18 @@ def create_map(
     )
     add_member(map_id=map_id, user_id=user.id, role=Role.OWNER)
     return CreateMapResult(map_id, is_created=True)
+
+
+def _clear_default_flag(default_map: Map) -> None:
+    default_map.is_default = False
+    default_map.save(update_fields=["is_default"])
+    renew_revisions(default_map.id)
+
+
+def _append_title_number(user: User, title: str) -> str:
+    similar_count = Map.objects.filter(owner=user, title__startswith=title).count()
+    suffix = f" {similar_count + 1}" if similar_count else ""
+    return title[: MAX_TITLE_LENGTH - len(suffix)] + suffix
 
 
 @transaction.atomic

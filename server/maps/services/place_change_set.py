@@ -1,14 +1,16 @@
 from collections import Counter
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Count, Max
+from django.utils import timezone
 
 from accounts.models import User
+from common.errors import IdConflictError
 from maps.errors import (
-    IdConflictError,
     MapNotFoundError,
     NotPlaceOwnerError,
     PlaceDeletedError,
@@ -31,9 +33,15 @@ class PlaceChangeSet:
     """
 
     def __init__(
-        self, *, user: User, place_ids: Collection[UUID], target_map_ids: Collection[UUID]
+        self,
+        *,
+        user: User,
+        place_ids: Collection[UUID],
+        target_map_ids: Collection[UUID],
+        clock_skew: timedelta,
     ) -> None:
         self.user = user
+        self.clock_skew = clock_skew
         places = Place.objects.filter(id__in=place_ids)
         lock_user(user)
         lock_maps({*target_map_ids, *places.values_list("map_id", flat=True)})
@@ -77,6 +85,10 @@ class PlaceChangeSet:
 
     def get_map_kind(self, map_id: UUID) -> str:
         return self._map_kinds[map_id]
+
+    def is_stored_with_visibility(self, place: Place, visibility: str | None) -> bool:
+        """Whether place had visibility, in its current map, when this change set opened."""
+        return self._stored_states.get(place.id) == (place.map_id, visibility)
 
     def check_id_unused(self, place_id: UUID) -> None:
         if place_id in self._places or place_id in self._tombstone_owner_ids:
@@ -142,8 +154,11 @@ class PlaceChangeSet:
 
 
 @contextmanager
-def open_change_set(user: User, operations: Collection[PlaceOperation]) -> Iterator[PlaceChangeSet]:
+def open_change_set(
+    user: User, operations: Collection[PlaceOperation], *, sent_at: datetime | None = None
+) -> Iterator[PlaceChangeSet]:
     """Opens a transaction over the rows that operations touch, and saves the changes on exit."""
+    clock_skew = sent_at - timezone.now() if sent_at else timedelta(0)
     place_ids = {operation.id for operation in operations}
     target_map_ids = {
         operation.map_id
@@ -151,6 +166,8 @@ def open_change_set(user: User, operations: Collection[PlaceOperation]) -> Itera
         if not isinstance(operation, DeletePlace) and operation.map_id
     }
     with transaction.atomic():
-        change_set = PlaceChangeSet(user=user, place_ids=place_ids, target_map_ids=target_map_ids)
+        change_set = PlaceChangeSet(
+            user=user, place_ids=place_ids, target_map_ids=target_map_ids, clock_skew=clock_skew
+        )
         yield change_set
         change_set.save_changes()

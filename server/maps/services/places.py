@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from maps.models import Place, Visibility
-from maps.models.synced import clamp_to_server_clock
+from maps.models.synced import clamp_to_server_clock, correct_to_server_clock
 from maps.services.place_change_set import PlaceChangeSet
 from maps.services.place_operations import CreatePlace, DeletePlace, UpdatePlace
 from maps.services.visibility import is_shareable_as
@@ -15,6 +15,7 @@ def create_place(change_set: PlaceChangeSet, operation: CreatePlace) -> tuple[Pl
     change_set.check_id_unused(operation.id)
 
     created_at = clamp_to_server_clock(operation.updated_at)
+    corrected_time = correct_to_server_clock(operation.updated_at, change_set.clock_skew)
     place = Place(
         id=operation.id,
         map_id=operation.map_id,
@@ -27,7 +28,7 @@ def create_place(change_set: PlaceChangeSet, operation: CreatePlace) -> tuple[Pl
         street=operation.street,
         created_at=created_at,
         updated_at=created_at,
-        visibility_written_at=created_at,
+        visibility_written_at=corrected_time,
     )
     change_set.add_place(place)
     if is_shareable_as(operation.visibility, map_kind=change_set.get_map_kind(place.map_id)):
@@ -38,18 +39,20 @@ def create_place(change_set: PlaceChangeSet, operation: CreatePlace) -> tuple[Pl
 def update_place(change_set: PlaceChangeSet, operation: UpdatePlace) -> Place:
     place = change_set.get_own_place(operation.id)
     written_at = clamp_to_server_clock(operation.updated_at)
+    # Only visibility uses this. It is off by the request's latency, which can drop a quick edit.
+    corrected_time = correct_to_server_clock(operation.updated_at, change_set.clock_skew)
 
     # The move goes first: it is the only step that can fail, and a failure must change nothing.
     is_moved = _move_if_latest(change_set, place, operation.map_id, written_at)
     place.write_fields(_get_changed_values(place, operation, written_at), written_at)
 
-    if operation.visibility and _is_sharing_current(change_set, place, operation, written_at):
+    if operation.visibility and _is_sharing_current(change_set, place, operation, corrected_time):
         _share_place(change_set, place, operation.visibility, client_time=operation.updated_at)
-        place.visibility_written_at = written_at
+        place.visibility_written_at = max(place.visibility_written_at, corrected_time)
     elif is_moved or operation.visibility == Visibility.PRIVATE:
         place.visibility = Visibility.PRIVATE
         place.guide_index = None
-        place.visibility_written_at = max(place.visibility_written_at, written_at)
+        place.visibility_written_at = max(place.visibility_written_at, corrected_time)
 
     place.updated_at = max(place.updated_at, place.visibility_written_at)
     change_set.mark_changed(place)
@@ -95,14 +98,14 @@ def _is_sharing_current(
 ) -> bool:
     """Whether operation is a change to crew or public that nothing has overtaken."""
     intended_map_id = operation.visibility_map_id or operation.map_id or place.map_id
-    # Clamping makes a retry from a device with a fast clock look new, so compare client times too.
-    is_retry = operation.updated_at == place.shared_at_client_time
-    return (
-        is_shareable_as(operation.visibility, map_kind=change_set.get_map_kind(place.map_id))
-        and intended_map_id == place.map_id
-        and written_at > place.visibility_written_at
-        and not is_retry
-    )
+    if intended_map_id != place.map_id:
+        return False
+    if not is_shareable_as(operation.visibility, map_kind=change_set.get_map_kind(place.map_id)):
+        return False
+    if operation.updated_at == place.shared_at_client_time:
+        # A retry shares nothing new. It only reverts the retried operations before it.
+        return change_set.is_stored_with_visibility(place, operation.visibility)
+    return written_at > place.visibility_written_at
 
 
 def _share_place(

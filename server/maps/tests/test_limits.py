@@ -4,6 +4,7 @@ from maps.models import (
 )
 from maps.tests.factories import (
     InviteFactory,
+    MapFactory,
     MembershipFactory,
     PlaceFactory,
 )
@@ -80,3 +81,11 @@ def test_51st_member_is_refused(user_client):
 
     assert get_error(response) == (409, "member_limit_reached")
     assert "50 members" in response.json()["message"]
+
+
+def test_full_default_map_gets_a_numbered_successor(user_client, user):
+    insert_places(MapFactory(owner=user, title="My places", is_default=True), count=2000)
+
+    body = user_client.post("/api/maps", build_map_body(title="My places", isDefault=True)).json()
+
+    assert (body["title"], body["isDefault"], body["placeCount"]) == ("My places 2", True, 0)

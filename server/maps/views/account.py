@@ -1,5 +1,4 @@
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -19,4 +18,4 @@ class DeletableAccountView(AccountView):
         """Deletes every owned map that is not transferred. Other members keep their places."""
         data = validate_data(AccountDeleteSerializer, request.data)
         delete_account(user=get_request_user(request), **data)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

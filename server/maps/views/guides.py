@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -88,4 +87,4 @@ class GuideReportView(APIView):
     def post(self, request: Request, slug: str) -> Response:
         data = validate_data(serializers.GuideReportSerializer, request.data)
         services.report_guide(user=get_request_user(request), slug=slug, **data)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -30,14 +29,14 @@ class InviteListView(APIView):
     def post(self, request: Request, map_id: UUID) -> Response:
         """Makes a personal map shared."""
         invite = create_invite(user=get_request_user(request), map_id=map_id)
-        return Response(InviteSerializer(invite).data, status=status.HTTP_201_CREATED)
+        return Response(InviteSerializer(invite).data, status=201)
 
 
 class InviteDetailView(APIView):
     @extend_schema(operation_id="revokeInvite", responses={204: None})
     def delete(self, request: Request, map_id: UUID, invite_id: UUID) -> Response:
         revoke_invite(user=get_request_user(request), map_id=map_id, invite_id=invite_id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class InvitePreviewView(APIView):

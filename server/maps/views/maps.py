@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,7 +14,7 @@ from maps.serializers import maps as serializers
 from maps.services import maps as services
 
 
-def build_map_response(user: User, map_id: UUID, status_code: int = status.HTTP_200_OK) -> Response:
+def build_map_response(user: User, map_id: UUID, status_code: int = 200) -> Response:
     membership = get_membership(user=user, map_id=map_id)
     return Response(serializers.MapSerializer(membership).data, status=status_code)
 
@@ -36,7 +35,7 @@ class MapListView(APIView):
         user = get_request_user(request)
         data = validate_data(serializers.MapCreateSerializer, request.data)
         map_id, is_created = services.create_map(user=user, **data)
-        status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
+        status_code = 201 if is_created else 200
         return build_map_response(user, map_id, status_code)
 
 
@@ -47,7 +46,7 @@ class MapOrderView(APIView):
     def put(self, request: Request) -> Response:
         data = validate_data(serializers.MapOrderSerializer, request.data)
         services.reorder_maps(user=get_request_user(request), **data)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class MapDetailView(APIView):
@@ -69,7 +68,7 @@ class MapDetailView(APIView):
         """A shared map's places return to their owners. Any other map's places are deleted."""
         data = validate_data(serializers.MapDeleteSerializer, request.data)
         services.delete_map(user=get_request_user(request), map_id=map_id, **data)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class MapContentView(APIView):

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -15,7 +14,7 @@ class LeaveMapView(APIView):
     def post(self, request: Request, map_id: UUID) -> Response:
         """Moves the user's places, if any, to a new personal map named after this one."""
         leave_map(user=get_request_user(request), map_id=map_id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class MemberDetailView(APIView):
@@ -23,4 +22,4 @@ class MemberDetailView(APIView):
     def delete(self, request: Request, map_id: UUID, user_id: UUID) -> Response:
         """Returns the member's places to them, and revokes the map's invites."""
         remove_member(user=get_request_user(request), map_id=map_id, member_id=user_id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

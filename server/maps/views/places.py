@@ -2,7 +2,6 @@ from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -28,7 +27,7 @@ class PlaceListView(APIView):
         operation = CreatePlace(**validate_data(PlaceCreateSerializer, request.data))
         with open_change_set(get_request_user(request), [operation]) as change_set:
             place, is_created = create_place(change_set, operation)
-        status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
+        status_code = 201 if is_created else 200
         return Response(PlaceSerializer(place).data, status=status_code)
 
 
@@ -48,7 +47,7 @@ class PlaceDetailView(APIView):
         operation = DeletePlace(id=place_id)
         with open_change_set(get_request_user(request), [operation]) as change_set:
             delete_place(change_set, operation)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)
 
 
 class PlaceBatchView(APIView):
@@ -59,9 +58,10 @@ class PlaceBatchView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Applies the operations in order. Each succeeds or fails alone."""
-        entries = validate_data(PlaceBatchSerializer, request.data)["operations"]
+        data = validate_data(PlaceBatchSerializer, request.data)
+        entries, sent_at = data["operations"], data.get("sent_at")
         operations = [entry for entry in entries if not isinstance(entry, ApiError)]
-        with open_change_set(get_request_user(request), operations) as change_set:
+        with open_change_set(get_request_user(request), operations, sent_at=sent_at) as change_set:
             results = [_apply_batch_entry(change_set, entry) for entry in entries]
         return Response({"results": results})
 
@@ -69,18 +69,17 @@ class PlaceBatchView(APIView):
 def _apply_batch_entry(
     change_set: PlaceChangeSet, entry: PlaceOperation | ApiError
 ) -> dict[str, Any]:
-    status_code: int
     try:
         match entry:
             case CreatePlace():
                 _, is_created = create_place(change_set, entry)
-                status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
+                status_code = 201 if is_created else 200
             case UpdatePlace():
                 update_place(change_set, entry)
-                status_code = status.HTTP_200_OK
+                status_code = 200
             case DeletePlace():
                 delete_place(change_set, entry)
-                status_code = status.HTTP_204_NO_CONTENT
+                status_code = 204
             case ApiError():
                 raise entry
     except ApiError as error:

@@ -93,6 +93,7 @@ test('an update sends only the changed fields', async () => {
   await device.sync();
 
   expect(server.getRequests('POST /places/batch')[0].body).toEqual({
+    sentAt: new Date().toISOString(),
     operations: [
       {
         type: 'update',

@@ -60,7 +60,8 @@ async function pushSingleEdit(
 function mergeNotices(notices: SyncNotice[]): SyncNotice[] {
   const noticesByCause = new Map<string, SyncNotice>();
   for (const notice of notices) {
-    const cause = `${notice.type}/${notice.code}`;
+    const mapId = notice.type === 'placesRescued' ? notice.mapId : '';
+    const cause = `${notice.type}/${notice.code}/${mapId}`;
     const first = noticesByCause.get(cause);
     noticesByCause.set(
       cause,

@@ -97,7 +97,7 @@ function needsNotice(
   );
 }
 
-/** Asks the server, because the cached default map may itself be deleted. */
+/** Asks the server, because the cached default map may itself be deleted or full. */
 async function fetchDefaultMap({
   client,
   store,
@@ -147,15 +147,14 @@ export async function resolveRefusals(
     if (!place) {
       continue;
     }
-    const details = {code, count: 1, name: place.name};
-    if (place.mapId !== edit.place.mapId) {
-      requeuedPlaces.push(place);
-    } else if (defaultMap && defaultMap.id !== place.mapId) {
+    const isMoved = place.mapId !== edit.place.mapId;
+    if (!isMoved && defaultMap && defaultMap.id !== place.mapId) {
       const {id: mapId, title: mapTitle} = defaultMap;
+      const details = {code, count: 1, name: place.name};
       requeuedPlaces.push({...place, mapId, visibility: 'private'});
       notices.push({type: 'placesRescued', mapId, mapTitle, ...details});
     } else {
-      notices.push({type: 'editsDropped', ...details});
+      requeuedPlaces.push(place);
     }
   }
 

@@ -1,7 +1,11 @@
 import sortBy from 'lodash/sortBy';
 import * as v from 'valibot';
 
-import {MAX_MAP_COUNT, MAX_MAP_TITLE_LENGTH} from '@/api/limits';
+import {
+  MAX_MAP_COUNT,
+  MAX_MAP_TITLE_LENGTH,
+  MAX_PLACE_COUNT,
+} from '@/api/limits';
 import type {MapContent} from '@/api/types';
 
 import type {Database} from '../Database';
@@ -83,9 +87,11 @@ export const mapRoutes: Routes = {
     const defaultMap = [...database.maps.values()].find(
       map => map.ownerId === userId && map.isDefault,
     );
+    const isDefaultFull =
+      defaultMap && database.getPlaces(defaultMap.id).length >= MAX_PLACE_COUNT;
     const existingMap =
       database.maps.get(fields.id) ??
-      (fields.isDefault ? defaultMap : undefined);
+      (fields.isDefault && !isDefaultFull ? defaultMap : undefined);
     if (existingMap) {
       if (existingMap.ownerId !== userId) {
         throw new HttpError(409, 'id_conflict');
@@ -94,6 +100,9 @@ export const mapRoutes: Routes = {
     }
     if (!fields.isDefault) {
       checkMapLimit(database, userId);
+    } else if (defaultMap) {
+      defaultMap.isDefault = false;
+      fields.title += ' 2';
     }
     const createdAt = clampToServerClock(fields.updatedAt);
     const map = insertMap(database, userId, {
