@@ -2,7 +2,7 @@ export const guides = {
   byAuthor: 'By {{name}}',
   directory: {
     title: 'Guides',
-    subtitle: 'Exact spots, from people who know the area.',
+    subtitle: 'Exact spots, picked by locals.',
     search: 'Search guides',
     inArea: 'In this area',
     distance: '{{distance}} away',
@@ -67,7 +67,7 @@ export const guides = {
     reason: 'Reason',
     reasonRequired: 'Choose a reason.',
     reasons: {
-      privacy: 'It exposes a home or private details',
+      privacy: 'It exposes private details',
       offensive: 'It is offensive or dangerous',
       spam: 'It is spam or advertising',
       other: 'Something else',

@@ -75,7 +75,7 @@ function ReportForm({shareSlug, onSent}: Props) {
               role="radio"
               aria-checked={reason === field.value}
               onPress={() => field.onChange(reason)}
-              className="min-h-12 flex-row items-center gap-3 py-1">
+              className="min-h-11 flex-row items-center gap-3 py-0.5">
               <CheckMark shape="radio" isChecked={reason === field.value} />
               <Text className="flex-1">
                 {t(`guides.report.reasons.${reason}`)}

@@ -1,14 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {MapCanvas} from '@/components/map/MapCanvas';
 import {SectionHeading} from '@/components/SectionHeading';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import {RADII} from '@/theme/tokens';
 
 import {Byline} from './Byline';
 import type {GuideContent} from '../types';
 import {useGuideMap} from '../useGuideMap';
+
+const MAP_HEIGHT_FRACTION = 0.4;
 
 interface Props {
   guide: GuideContent;
@@ -17,24 +20,28 @@ interface Props {
 
 export function GuideHeader({guide, onOpenMap}: Props) {
   const {t} = useTranslation();
+  const {height} = useWindowDimensions();
   const {bbox, canvasProps} = useGuideMap(guide);
   return (
     <>
-      <View className="gap-2.5 px-gutter">
-        <View className="mb-1.5 h-56 overflow-hidden rounded-card border border-border">
-          <MapCanvas
-            // `initialView` is read once, and an edit can change the extent.
-            key={bbox.join()}
-            {...canvasProps}
-            initialView={{bbox}}
-            isInteractive={false}>
-            <Touchable
-              aria-label={t('guides.reader.expandMap')}
-              onPress={() => onOpenMap()}
-              className="absolute inset-0"
-            />
-          </MapCanvas>
-        </View>
+      <View style={{height: Math.round(height * MAP_HEIGHT_FRACTION)}}>
+        <MapCanvas
+          // `initialView` is read once, and an edit can change the extent.
+          key={bbox.join()}
+          {...canvasProps}
+          initialView={{bbox}}
+          padding={{bottom: RADII.sheet}}
+          isInteractive={false}>
+          <Touchable
+            aria-label={t('guides.reader.expandMap')}
+            onPress={() => onOpenMap()}
+            className="absolute inset-0"
+          />
+        </MapCanvas>
+      </View>
+      <View
+        className="gap-2.5 rounded-t-sheet bg-surface px-gutter pt-5"
+        style={{marginTop: -RADII.sheet}}>
         <Text role="heading" variant="title">
           {guide.title}
         </Text>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {LinkCard} from '@/components/LinkCard';
@@ -13,6 +13,9 @@ import {buildWebLink} from '@/links';
 import {GuideCover} from '../../GuidesScreen/components/GuideCover';
 import type {PublishResult} from '../useGuideDraft';
 
+// In a shorter window, the cover would push Copy link and Share out of view.
+const MIN_HEIGHT_FOR_COVER = 780;
+
 export function SuccessState({
   map,
   placeCount,
@@ -23,6 +26,7 @@ export function SuccessState({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {serverUrl} = useServices();
+  const {height} = useWindowDimensions();
   const outcome = isUpdate ? 'updated' : 'published';
   // The directory leaves out a guide that has no public place.
   const audience = map.listed && placeCount > 0 ? 'listed' : 'unlisted';
@@ -38,9 +42,11 @@ export function SuccessState({
           onPress={navigation.goBack}
         />
       }>
-      <View className="mx-gutter mb-4 overflow-hidden rounded-card">
-        <GuideCover title={title} color={colour} placeCount={placeCount} />
-      </View>
+      {height >= MIN_HEIGHT_FOR_COVER && (
+        <View className="mx-gutter mb-4 overflow-hidden rounded-card">
+          <GuideCover title={title} color={colour} placeCount={placeCount} />
+        </View>
+      )}
       <ScreenTitle
         title={t(`guides.publish.success.${outcome}`)}
         subtitle={t(`guides.publish.success.${audience}`)}
