@@ -5,8 +5,18 @@ import {PlaceFileError} from '@/placeFiles';
 /** Returns a function that tells the user why picking or reading a place file failed. */
 export function useFileErrorMessage(): (error: unknown) => string {
   const {t} = useTranslation();
-  return error =>
-    error instanceof PlaceFileError
-      ? t(`files.errors.${error.code}`, {replace: error.details})
-      : t('files.errors.unreadable');
+  return error => {
+    if (!(error instanceof PlaceFileError)) {
+      return t('files.errors.unreadable');
+    }
+    const {lineNumber, rowNumber, firstLine, firstColumn, secondColumn} =
+      error.details;
+    return t(`files.errors.${error.code}`, {
+      lineNumber,
+      rowNumber,
+      firstLine,
+      firstColumn,
+      secondColumn,
+    });
+  };
 }

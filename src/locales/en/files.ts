@@ -97,7 +97,7 @@ export const files = {
   result: {
     title_one: '{{count}} place imported',
     title_other: '{{count, number}} places imported',
-    message: 'Saved privately in {{title}}.',
+    message: 'Saved privately in {{title}}',
     progress: 'Sync progress',
     syncing: '{{syncedCount, number}} of {{count, number}} synced',
     synced: 'Synced to your account',
@@ -142,7 +142,6 @@ export const files = {
       'It couldn’t be opened. If it’s in cloud storage, download it to this phone first.',
   },
   export: {
-    title: 'Export {{title}}',
     message_one: '{{count}} place, with its note and square address.',
     message_other:
       '{{count, number}} places, with their notes and square addresses.',

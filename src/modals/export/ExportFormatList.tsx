@@ -26,7 +26,7 @@ export function ExportFormatList({map, places, onSelect}: Props) {
   return (
     <>
       <SheetHeading
-        title={t('files.export.title', {title: map.title})}
+        title={t('maps.actions.export')}
         message={t('files.export.message', {count: places.length})}
       />
       {places.some(place => isHiddenFromOthers(place, map.kind)) && (

@@ -41,7 +41,7 @@ export function useExport() {
       return;
     }
     const format = await showSheet<ExportFormat>(
-      t('files.export.title', {title: map.title}),
+      t('maps.actions.export'),
       close => <ExportFormatList map={map} places={places} onSelect={close} />,
     );
     if (format) {

@@ -4,8 +4,8 @@ import {encodeDescription} from '../kmlDescription';
 import {type ExportedPlace, formatDegrees} from './ExportedPlace';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
-
 const FORBIDDEN_CHARACTERS =
+  // eslint-disable-next-line no-control-regex -- XML 1.0 cannot represent these characters
   /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ufffe\uffff]/g;
 
 function escapeXml(text: string): string {

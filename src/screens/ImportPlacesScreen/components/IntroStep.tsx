@@ -47,7 +47,7 @@ export function IntroStep({onPickFile}: {onPickFile: () => void}) {
         icon={FileDown}
         title={t('files.intro.title')}
         message={t('files.intro.message')}>
-        <View className="mt-2 flex-row flex-wrap justify-center gap-1.5">
+        <View className="-mx-4 mt-2 flex-row flex-wrap justify-center gap-1.5">
           {FORMAT_NAMES.map(name => (
             <Tag key={name} label={name} variant="tinted" />
           ))}

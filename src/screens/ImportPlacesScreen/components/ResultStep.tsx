@@ -32,19 +32,11 @@ export function ResultStep({places, onUndo}: Props) {
   return (
     <ImportFrame
       footer={
-        <>
-          <Button
-            icon={MapIcon}
-            label={t('files.result.showOnMap')}
-            onPress={() => map && showMap(map.id)}
-          />
-          <Button
-            variant="secondary"
-            icon={Undo}
-            label={t('files.result.undo')}
-            onPress={onUndo}
-          />
-        </>
+        <Button
+          icon={MapIcon}
+          label={t('files.result.showOnMap')}
+          onPress={() => map && showMap(map.id)}
+        />
       }>
       <EmptyState
         icon={Check}
@@ -53,6 +45,13 @@ export function ResultStep({places, onUndo}: Props) {
         <View className="mt-4 self-stretch">
           <SyncProgress count={count} syncedCount={syncedCount} />
         </View>
+        <Button
+          variant="plain"
+          size="pill"
+          icon={Undo}
+          label={t('files.result.undo')}
+          onPress={onUndo}
+        />
       </EmptyState>
     </ImportFrame>
   );
