@@ -1,4 +1,5 @@
 import type {Map as MapLibreMap} from 'maplibre-gl';
+import {randomUUID} from 'node:crypto';
 
 import {offsetPosition} from '@/geo';
 import {encodeSquareCode, getSquareAt} from '@/square';
@@ -14,7 +15,7 @@ import type {Phone} from './support/Phone';
 import {SERVER_URL} from './support/stack';
 import {FESTIVAL, publishDraft} from '../dev/seed/events';
 
-const TITLE = 'Lantern Nights';
+const TITLE = `Festival ${randomUUID().slice(0, 6)}`;
 const EVENT = {...FESTIVAL, title: TITLE};
 const CHUNK_BYTES = 262_144;
 

@@ -1,6 +1,6 @@
-import {deleteEvent, withdrawEvent, type CuratorEvent} from '@/api/curator';
+import type {CuratorEvent} from '@/api/curator';
 
-import {createCurator} from './curator';
+import {createCurator, removeEvent} from './curator';
 import {test as baseTest, expect} from './fixtures';
 import type {Phone} from './Phone';
 import type {ApiUser} from '../../dev/seed/ApiUser';
@@ -25,8 +25,7 @@ export const test = baseTest.extend<Fixtures>({
       return event;
     });
     for (const eventId of eventIds) {
-      await withdrawEvent(curator.client, eventId);
-      await deleteEvent(curator.client, eventId);
+      await removeEvent(curator, eventId);
     }
   },
 });
