@@ -21,7 +21,7 @@ test('search', async ({createUser, openPhone}) => {
   await captureResults(phone, '', 'first-use');
   await captureResults(phone, 'mikonkatu', 'results');
   await captureResults(phone, 'audacious stealthy 88', 'did-you-mean');
-  await captureResults(phone, 'river ? 27', 'guess');
+  await captureResults(phone, 'stealthy ? 88', 'guess');
   await captureResults(phone, 'stealthy audacious 88 Helsinki', 'near-town');
   await captureResults(phone, '124.94566, 60.17168', 'problem');
   await captureResults(phone, 'xylophonia', 'no-results');

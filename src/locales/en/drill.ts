@@ -30,6 +30,6 @@ export const drill = {
       spot: 'Choose this spot',
     },
     atStart: '{{level}} where you started',
-    offset: '{{level}} {{offset}} of where you started',
+    offset: '{{level}} {{offset}} of your start',
   },
 } as const;

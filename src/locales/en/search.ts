@@ -40,6 +40,8 @@ export const search = {
       'A shortened link doesn’t say where the place is. Open it, then copy the full link or the coordinates.',
     mapLinkWithoutPosition:
       'That link doesn’t mark a spot. Drop a pin in the other app, then copy its link or coordinates.',
+    noNearbyGuess:
+      'No square within 800 m of the map centre fits. Move the map nearer, or ask for the missing part.',
     placeNotFound:
       '“{{placeName}}” wasn’t found. Check the spelling, or ask for the area code.',
     placeLookupFailed:
@@ -72,8 +74,8 @@ export const search = {
     remove: 'Remove {{name}} from recent searches',
   },
   drill: {
-    title: 'Pick a square step by step',
-    subtitle: 'Region, sector, patch, then spot',
+    title: 'Pick a square',
+    subtitle: 'Step by step, in four taps',
   },
   tips: {
     title: 'What you can type',
@@ -88,7 +90,7 @@ export const search = {
     },
     street: {
       title: 'A street, place or postcode',
-      example: 'With a house number, if you have one',
+      example: 'House numbers work too',
     },
     places: {
       title: 'One of your places',

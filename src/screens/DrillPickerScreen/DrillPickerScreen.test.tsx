@@ -179,7 +179,7 @@ describe('arrow buttons', () => {
     await press('Move east');
 
     expect(
-      screen.getByText('Sector 1.5 km east of where you started'),
+      screen.getByText('Sector 1.5 km east of your start'),
     ).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import Move from 'lucide-react-native/icons/move';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {BottomPanel} from '@/components/BottomPanel';
@@ -31,11 +31,18 @@ export function DrillPickerScreen({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const mapSource = useMapSource(mapCenter);
-  const {mapRef, state, parent, touchedCell, ...picker} =
-    useDrillPicker(mapCenter);
+  const {height} = useWindowDimensions();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const padding = {
+    top: insets.top + FLOATING_HEADER_HEIGHT,
+    bottom: panelHeight,
+  };
+  const {mapRef, state, parent, touchedCell, ...picker} = useDrillPicker(
+    mapCenter,
+    height - padding.top - padding.bottom,
+  );
   const [camera, setCamera] = useState(() => getRegionCamera(state.cursor));
   const [hasArrows, setHasArrows] = useState(false);
-  const [panelHeight, setPanelHeight] = useState(0);
 
   const cursor = touchedCell ?? state.cursor;
   const isRegionLevel = cursor.level === 'region';
@@ -62,10 +69,7 @@ export function DrillPickerScreen({
         accessibilityLabel={t('drill.map')}
         overlays={overlays}
         selectedSquare={highlightedSquare}
-        padding={{
-          top: insets.top + FLOATING_HEADER_HEIGHT,
-          bottom: panelHeight,
-        }}
+        padding={padding}
         isInteractive={isRegionLevel}
         onPress={picker.choosePosition}
         onCameraIdle={idleCamera => {

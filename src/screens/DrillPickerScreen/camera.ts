@@ -10,7 +10,7 @@ import {
 } from '@/square';
 import type {Camera} from '@/types/mapView';
 
-import {getCellCenter, type DrillState} from './drillState';
+import {getCellCenter} from './drillState';
 
 // A region's width in points: when the level opens, and the least that shows a grid.
 const REGION_WIDTH = 116;
@@ -18,8 +18,8 @@ const MIN_REGION_WIDTH = 14;
 /** Fills the screen at MIN_REGION_WIDTH. */
 const REGION_GRID_RADIUS_M = 450_000;
 const CELL_FIT_OPTIONS = {margin: 4, maxZoom: MAX_ZOOM};
-/** The space below a cell for the map's attribution, as a fraction of the cell's height. */
-const ATTRIBUTION_CLEARANCE = 0.1;
+/** The map's attribution takes two lines on a narrow screen. */
+export const ATTRIBUTION_HEIGHT = 40;
 
 function getRegionWidth({center, zoom}: Camera): number {
   return CELL_SIZES_M.region / getMetersPerPoint(center.lat, zoom);
@@ -45,13 +45,21 @@ export function getRegionGridLines(camera: Camera): GridLine[] {
   );
 }
 
-export function showLevel(map: MapCanvasHandle, state: DrillState): void {
-  const parent = state.chosenCells.at(-1);
-  if (parent) {
-    const [west, south, east, north] = getCellBounds(parent);
-    const clearance = (north - south) * ATTRIBUTION_CLEARANCE;
-    map.fitBounds([west, south - clearance, east, north], CELL_FIT_OPTIONS);
-  } else {
-    map.easeTo(getRegionCamera(state.cursor));
-  }
+/** Fills the map's uncovered `mapHeight` with `cell`, above the attribution. */
+export function fitCell(
+  map: MapCanvasHandle,
+  cell: Cell,
+  mapHeight: number,
+): void {
+  const [west, south, east, north] = getCellBounds(cell);
+  const cellHeight = Math.max(
+    mapHeight - ATTRIBUTION_HEIGHT,
+    ATTRIBUTION_HEIGHT,
+  );
+  const attributionDegrees =
+    ((north - south) * ATTRIBUTION_HEIGHT) / cellHeight;
+  map.fitBounds(
+    [west, south - attributionDegrees, east, north],
+    CELL_FIT_OPTIONS,
+  );
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import type {MapCanvasHandle} from '@/components/map/types';
 import {useBackButton} from '@/hooks/useBackButton';
@@ -8,7 +8,7 @@ import {useShowOnMap} from '@/hooks/useShowOnMap';
 import {getSquareAt, type Cell} from '@/square';
 import type {LatLon} from '@/types/geo';
 
-import {showLevel} from './camera';
+import {fitCell, getRegionCamera} from './camera';
 import {
   createDrillState,
   enterCell,
@@ -18,7 +18,7 @@ import {
 } from './drillState';
 
 /** The picker's state, and the camera moves that follow it. */
-export function useDrillPicker(origin: LatLon) {
+export function useDrillPicker(origin: LatLon, mapHeight: number) {
   const isFocused = useIsFocused();
   const {showSquare} = useShowOnMap();
   const mapRef = useRef<MapCanvasHandle>(null);
@@ -26,11 +26,17 @@ export function useDrillPicker(origin: LatLon) {
   const [touchedCell, setTouchedCell] = useState<Cell | null>(null);
   const parent = state.chosenCells.at(-1) ?? null;
 
+  useEffect(() => {
+    if (parent && mapRef.current) {
+      fitCell(mapRef.current, parent, mapHeight);
+    }
+  }, [parent, mapHeight]);
+
   function applyState(nextState: DrillState) {
     setState(nextState);
     setTouchedCell(null);
-    if (mapRef.current) {
-      showLevel(mapRef.current, nextState);
+    if (nextState.cursor.level === 'region') {
+      mapRef.current?.easeTo(getRegionCamera(nextState.cursor));
     }
   }
 

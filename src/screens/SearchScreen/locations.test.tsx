@@ -92,6 +92,7 @@ describe('square addresses', () => {
   test.each([
     ['river.lantern.27.ZZ999', /^No square has that address/],
     ['river.zzzzzz.27', /^One of those words isn’t used/],
+    ['river ? 50', /^No square within 800 m/],
     ['95.1, 10.2', /^Those coordinates are out of range/],
     ['https://maps.app.goo.gl/abc', /^A shortened link/],
     ['https://www.google.com/maps/search/pizza', /^That link doesn’t mark/],

@@ -35,7 +35,7 @@ test('teaches what can be typed on first use', async () => {
 test('offers the drill picker', async () => {
   await renderSearch();
 
-  await press(/^Pick a square step by step/);
+  await press(/Step by step/);
 
   expect(screen.getByText('Drag, then tap one')).toBeOnTheScreen();
 });

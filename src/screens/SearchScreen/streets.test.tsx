@@ -56,6 +56,7 @@ describe('requests', () => {
 
   test.each([
     'stealthy.audacious.88.XU093',
+    'river ? 50',
     '60.17168, 24.94566',
     '60.17168,',
     'geo:60.17168,24.94566',

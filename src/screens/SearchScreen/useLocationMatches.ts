@@ -14,12 +14,19 @@ import {useGazetteerLookup, type SearchInput} from './useGazetteerLookup';
 
 /** Holds any shared message or map link, and keeps a huge paste from blocking the screen. */
 const MAX_PARSED_LENGTH = 2000;
+/** `river ? 27` or `? lantern 27`. */
+const PARTIAL_ADDRESS = /^(?:\?\W*[a-z]+|[a-z]+[\s.·]*\?)\W*\d{1,2}$/i;
 /** Largest first. */
 const SETTLEMENT_CATEGORIES = ['city', 'town', 'village', 'hamlet'];
 
 export interface LocationMatches {
   matches: LocationMatch[];
-  problem: LocationProblem | 'placeNotFound' | 'placeLookupFailed' | null;
+  problem:
+    | LocationProblem
+    | 'noNearbyGuess'
+    | 'placeNotFound'
+    | 'placeLookupFailed'
+    | null;
   isLocationOnly: boolean;
   /** The `Leeds` of `river lantern 27 Leeds`. */
   placeName: string | null;
@@ -63,6 +70,13 @@ export function useLocationMatches(
   const placeName = result.placeName ?? '';
   const lookup = useGazetteerLookup({...input, text: placeName});
 
+  if (
+    result.matches.length === 0 &&
+    !result.problem &&
+    PARTIAL_ADDRESS.test(text)
+  ) {
+    return {...result, problem: 'noNearbyGuess', isLocationOnly: true};
+  }
   switch (lookup.status) {
     case 'idle':
       return result;

@@ -1,12 +1,11 @@
 import {StackActions} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
+import {match} from 'ts-pattern';
 
 import {mapFocusAtom} from '@/atoms/mapFocus';
-import {isInBbox} from '@/geo';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
-import {useInstalledPack} from '@/hooks/usePacks';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
-import {encodeSquareCode, getSquareCenter} from '@/square';
+import {encodeSquareCode} from '@/square';
 import type {RouteParams} from '@/types/navigation';
 
 import type {FacilityItem, SearchItem} from './searchItems';
@@ -21,28 +20,14 @@ export function useOpenItem({
   const {showSquare, showPlace} = useShowOnMap();
   const setMapFocus = useSetAtom(mapFocusAtom);
   const addRecentSearch = useAddRecentSearch();
-  const eventBbox = useInstalledPack(eventId)?.manifest.event.bbox;
 
   function showFacility({square, name, facility, event}: FacilityItem) {
     const selection = {square, name, facilityId: facility.id};
+    setMapFocus({kind: 'square', selection});
     if (event.id === eventId) {
-      showSquare(selection);
+      navigation.popTo('EventMap', {eventId});
     } else {
-      setMapFocus({kind: 'square', selection});
       navigation.replace('EventMap', {eventId: event.id});
-    }
-  }
-
-  function showOnMap(item: SearchItem) {
-    const {square, name} = item;
-    // An event's map has no tiles outside its area.
-    if (eventBbox && !isInBbox(getSquareCenter(square), eventBbox)) {
-      navigation.popTo('MapHome');
-    }
-    if (item.kind === 'place') {
-      showPlace(item.place);
-    } else {
-      showSquare(item.kind === 'ping' ? {square} : {square, name});
     }
   }
 
@@ -53,10 +38,10 @@ export function useOpenItem({
       return;
     }
     addRecentSearch(item);
-    if (item.kind === 'facility') {
-      showFacility(item);
-    } else {
-      showOnMap(item);
-    }
+    match(item)
+      .with({kind: 'facility'}, showFacility)
+      .with({kind: 'place'}, ({place}) => showPlace(place))
+      .with({kind: 'ping'}, ({square}) => showSquare({square}))
+      .otherwise(({square, name}) => showSquare({square, name}));
   };
 }

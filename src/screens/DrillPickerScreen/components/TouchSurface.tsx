@@ -4,7 +4,7 @@ import {useMapCamera} from '@/components/map/useMapCamera';
 import {unprojectFromScreen} from '@/geo';
 import type {LatLon} from '@/types/geo';
 
-const ATTRIBUTION_HEIGHT = 22;
+import {ATTRIBUTION_HEIGHT} from '../camera';
 
 interface Props {
   /** Receives null when the touch ends. */
