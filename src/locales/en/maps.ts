@@ -34,7 +34,7 @@ export const maps = {
     editTitle: 'Edit map',
     untitled: 'Your new map',
     name: 'Map name',
-    namePlaceholder: 'Deliveries, festival crew, quiet corners',
+    namePlaceholder: 'Deliveries, festival crew…',
     nameRequired: 'Give this map a name.',
     color: 'Colour',
     create: 'Create map',

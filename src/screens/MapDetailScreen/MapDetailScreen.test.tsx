@@ -45,6 +45,19 @@ test('draws the pins of a map that is not active', async () => {
   expect(fakeMap.getFeatures('places')).toMatchObject([{name: 'Pond bench'}]);
 });
 
+test.each(['Parcels', 'Parcels for the north side of the river'])(
+  'shows the title "%s" once',
+  async title => {
+    const seed = seedPlaces();
+    seed.deliveries.title = title;
+    await renderApp(seed);
+
+    await openMapDetail(title);
+
+    expect(screen.getAllByRole('heading', {name: title})).toHaveLength(1);
+  },
+);
+
 test('opens a tapped place on the map', async () => {
   await renderDetail();
 

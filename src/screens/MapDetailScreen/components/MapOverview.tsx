@@ -19,8 +19,8 @@ import {useMapActions} from '@/modals/maps/useMapActions';
 import {MapPreview} from './MapPreview';
 import {getTileActions} from '../getTileActions';
 
-// A longer title would fill a small screen at the largest size.
-const MAX_LARGE_TITLE_LENGTH = 28;
+// A longer title is set smaller, and takes the full width above the avatars.
+const MAX_SHORT_TITLE_LENGTH = 24;
 
 /** Memoized, so that searching and selecting do not re-render the map view. */
 export const MapOverview = memo(({map}: {map: PlaceMap}) => {
@@ -34,21 +34,24 @@ export const MapOverview = memo(({map}: {map: PlaceMap}) => {
     isShared && t('common.peopleCount', {count: map.memberCount}),
     isGuide && t(map.listed ? 'maps.detail.listed' : 'maps.detail.unlisted'),
   ]).join(' · ');
+  const isTitleLong = map.title.length > MAX_SHORT_TITLE_LENGTH;
+  const title = (
+    <Text
+      role="heading"
+      variant={isTitleLong ? 'heading' : 'title'}
+      className="max-w-full">
+      {map.title}
+    </Text>
+  );
 
   return (
     <>
       <MapPreview map={map} />
       <View className="-mt-6 gap-3 rounded-t-sheet bg-surface px-gutter pb-2 pt-5">
+        {isTitleLong && <View className="-mb-2.5">{title}</View>}
         <View className="flex-row items-center gap-3">
           <View className="flex-1 items-start gap-0.5">
-            <Text
-              role="heading"
-              variant={
-                map.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
-              }
-              className="max-w-full">
-              {map.title}
-            </Text>
+            {!isTitleLong && title}
             <Text variant="detail" tone="muted">
               {summary}
             </Text>

@@ -13,15 +13,23 @@ import {useMapSource} from '@/hooks/useMapSource';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
 import {RADII} from '@/theme/tokens';
+import type {MapOverlay} from '@/types/mapView';
 
 import {useMapCenter} from '../useMapCenter';
 
 const WINDOW_HEIGHT_FRACTION = 0.3;
 const EMPTY_MAP_ZOOM = 14;
 const ATTRIBUTION_HEIGHT = 40;
-// The preview is small, so the usual radius would merge a few places into one cluster.
-const SMALL_MAP_CLUSTERING = {radius: 16, maxZoom: 17};
-const MAX_SMALL_MAP_PLACE_COUNT = 20;
+const CLUSTER_RADIUS = 30;
+
+/** The preview has no room for names, and the usual radius would merge most of its pins. */
+function compactOverlay(overlay: MapOverlay): MapOverlay {
+  return {
+    ...overlay,
+    cluster: overlay.cluster && {...overlay.cluster, radius: CLUSTER_RADIUS},
+    layers: overlay.layers.filter(layer => layer.id !== 'place-label'),
+  };
+}
 
 export function MapPreview({map}: {map: PlaceMap}) {
   const {t} = useTranslation();
@@ -30,14 +38,7 @@ export function MapPreview({map}: {map: PlaceMap}) {
   const places = usePlaces(map.id);
   const {showMap} = useShowOnMap();
   const placesOverlay = usePlacesOverlay(map);
-  const isSmallMap = places.length <= MAX_SMALL_MAP_PLACE_COUNT;
-  const overlay = useMemo(
-    () =>
-      isSmallMap
-        ? {...placesOverlay, cluster: SMALL_MAP_CLUSTERING}
-        : placesOverlay,
-    [placesOverlay, isSmallMap],
-  );
+  const overlay = useMemo(() => compactOverlay(placesOverlay), [placesOverlay]);
   const center = useMapCenter();
   const bbox = useMemo(() => getBboxOfPoints(places), [places]);
   const mapSource = useMapSource(bbox ? getBboxCenter(bbox) : center);
