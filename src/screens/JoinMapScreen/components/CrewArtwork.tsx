@@ -28,7 +28,7 @@ const PIN_TIP_STYLE = {
 /** Offsets from the center, in points. */
 const PINS = [
   {icon: Tent, x: -112, y: -26},
-  {icon: Bike, x: -72, y: 32},
+  {icon: Bike, x: -72, y: 28},
   {icon: Music, x: 76, y: -32},
   {icon: Coffee, x: 112, y: 26},
 ];
