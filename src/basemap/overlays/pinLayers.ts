@@ -2,6 +2,7 @@ import type {
   ExpressionSpecification,
   FilterSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import truncate from 'lodash/truncate';
 
 import {getSquareAt} from '@/square';
 import {type ColorScheme, ON_MAP_COLOR, THEME_COLORS} from '@/theme/tokens';
@@ -14,6 +15,7 @@ import {createTopEdgeFeature} from '../geojson';
 import {PALETTES} from '../palettes';
 
 // The sprites have the size of a selected pin.
+const MAX_LABEL_LENGTH = 28;
 const UNSELECTED_SCALE = 0.76;
 
 // These keep a selected pin and its label clear of the selection's halo.
@@ -31,7 +33,11 @@ type PinProperties = {
 
 /** A pin stands on the top edge of its square, so that it never hides the square. */
 export function createPinFeature(position: LatLon, properties: PinProperties) {
-  return createTopEdgeFeature(getSquareAt(position), properties);
+  const name = truncate(properties.name, {
+    length: MAX_LABEL_LENGTH,
+    omission: '…',
+  });
+  return createTopEdgeFeature(getSquareAt(position), {...properties, name});
 }
 
 export function matchId(

@@ -1,4 +1,4 @@
-import {Linking, Pressable, View} from 'react-native';
+import {Linking, Pressable, useWindowDimensions, View} from 'react-native';
 
 import type {Attribution} from '@/basemap';
 import {Text} from '@/components/Text';
@@ -6,6 +6,7 @@ import {useTheme} from '@/hooks/useTheme';
 import type {Padding} from '@/types/mapView';
 
 const BACKGROUND_ALPHA_HEX = 'E0';
+const NARROW_WINDOW_WIDTH = 360;
 
 interface Props {
   attribution: Attribution[];
@@ -17,6 +18,7 @@ export function MapAttribution({
   padding: {left, right, bottom},
 }: Props) {
   const {colors} = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View
       pointerEvents="box-none"
@@ -35,7 +37,11 @@ export function MapAttribution({
             <Text
               variant="caption"
               tone="muted"
-              className="text-[11px] leading-[18px]"
+              className={
+                isNarrow
+                  ? 'text-[10px] leading-[18px]'
+                  : 'text-[11px] leading-[18px]'
+              }
               maxFontSizeMultiplier={1.3}>
               {text}
             </Text>
