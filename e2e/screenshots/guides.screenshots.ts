@@ -1,5 +1,9 @@
 import {unpublishGuide} from '@/api/guides';
-import {MAX_DISPLAY_NAME_LENGTH, MAX_INTRODUCTION_LENGTH} from '@/api/limits';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_INTRODUCTION_LENGTH,
+  MAX_PLACE_COUNT,
+} from '@/api/limits';
 import {createShareLink} from '@/api/maps';
 import type {Place} from '@/api/types';
 
@@ -42,6 +46,15 @@ const test = baseTest.extend<{guides: {url: string; places: Place[]}[]}>({
     }
   },
 });
+
+class ViewerBrowser extends Phone {
+  /** The viewer reports only its first draw, so a new color scheme needs a reload. */
+  override async waitForMap(): Promise<void> {
+    await this.page.reload();
+    const loadingMap = this.page.locator('#map-panel:not([data-state=ready])');
+    await expect(loadingMap).toBeHidden();
+  }
+}
 
 async function captureOnceVisible(phone: Phone, text: RegExp, name: string) {
   await expect(phone.getText(text).first()).toBeVisible();
@@ -86,6 +99,31 @@ test('publishing', async ({createUser, openPhone}) => {
   await captureScreen(phone, 'guide-unpublish');
 });
 
+test('a guide of 2,000 places', async ({createUser, openPhone}) => {
+  const user = await createUser();
+  const places = Array.from({length: MAX_PLACE_COUNT}, (_, index) => ({
+    name: `Bench ${index + 1}`,
+    street: 'Mikonkatu',
+    lat: 60.166 + Math.floor(index / 50) * 0.0003,
+    lon: 24.937 + (index % 50) * 0.0003,
+  }));
+  const map = await user.createMap({title: 'Benches', colour: 'pink', places});
+  const phone = await openPhone(user);
+
+  await openMapDetail(phone, map.title);
+  await phone.press('Publish');
+  await phone.press('Select all');
+  await captureOnceVisible(phone, /^2,000 of/, 'guide-full-places');
+
+  await phone.press('Next');
+  await phone.press(/^Move .*, number 1$/);
+  await captureScreen(phone, 'guide-full-order');
+
+  await phone.press('Move to the end');
+  await phone.press('Preview');
+  await captureOnceVisible(phone, /^By Aino/, 'guide-full-preview');
+});
+
 test('a shared map', async ({createUser, openPhone}) => {
   const user = await createUser();
   const map = await user.createMap(padMapSeed(FESTIVAL_CREW));
@@ -107,7 +145,7 @@ test('a shared map', async ({createUser, openPhone}) => {
   await openLink(phone, `${SERVER_URL}/m/unknown`);
   await captureOnceVisible(phone, /no longer works/, 'guide-revoked');
 
-  await openLink(phone, `${SERVER_URL}/s/${place.squareCode}`);
+  await openLink(phone, `${SERVER_URL}/s/${place!.squareCode}`);
   await phone.press('Share');
   await captureScreen(phone, 'share-square');
 });
@@ -118,7 +156,7 @@ test('reading', async ({createUser, openPhone, guides}) => {
   await phone.press('Guides');
   await captureOnceVisible(phone, /^By /, 'guides');
 
-  await openLink(phone, guides[0].url);
+  await openLink(phone, guides[0]!.url);
   await captureOnceVisible(phone, /^Save a copy/, 'guide-list');
 
   await phone.press('Report guide');
@@ -158,15 +196,15 @@ test('directory states', async ({createUser, openPhone}) => {
 });
 
 test('web viewer', async ({createUser, guides, page}) => {
-  const [{url, places}] = guides;
+  const {url, places} = guides[0]!;
   const user = await createUser();
   const map = await user.createMap(padMapSeed(FESTIVAL_CREW));
   const {shareSlug} = await createShareLink(user.client, map.id);
   const urlsByName = {
     home: SERVER_URL,
-    square: `${SERVER_URL}/s/${places[0].squareCode}#Back%20door`,
+    square: `${SERVER_URL}/s/${places[0]!.squareCode}#Back%20door`,
     guide: url,
-    place: `${url}/${places[0].id}`,
+    place: `${url}/${places[0]!.id}`,
     empty: `${SERVER_URL}/m/${shareSlug}`,
     invite: await createInviteLink(user, map),
     revoked: `${SERVER_URL}/m/unknown`,
@@ -175,9 +213,6 @@ test('web viewer', async ({createUser, guides, page}) => {
 
   for (const [name, pageUrl] of Object.entries(urlsByName)) {
     await page.goto(pageUrl);
-    await expect(
-      page.locator('#map-panel:not([data-state=ready])'),
-    ).toBeHidden();
-    await captureScreen(new Phone(page), `viewer-${name}`);
+    await captureScreen(new ViewerBrowser(page), `viewer-${name}`);
   }
 });
