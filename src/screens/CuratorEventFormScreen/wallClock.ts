@@ -1,5 +1,5 @@
-// Moment Timezone bundles its zone data. Day.js's timezone plugin fails on
-// Hermes, whose Intl also throws for any zone that the operating system lacks.
+// Moment Timezone bundles its zone data. On Hermes, Intl throws for any zone
+// that the operating system lacks.
 import moment from 'moment-timezone';
 
 const DATE_FORMAT = 'YYYY-MM-DD';

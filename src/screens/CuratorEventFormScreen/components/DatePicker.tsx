@@ -1,11 +1,11 @@
 import {
-  useCalendar,
   type CalendarActiveDateRange,
   type CalendarDayMetadata,
+  useCalendar,
 } from '@marceloterreiro/flash-calendar';
-import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import moment from 'moment-timezone';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -27,15 +27,17 @@ interface Props {
 
 export function DatePicker({initialDate, range, minDate, onSelect}: Props) {
   const {t} = useTranslation();
-  const [month, setMonth] = useState(() => dayjs(initialDate).startOf('month'));
+  const [month, setMonth] = useState(() =>
+    moment(initialDate).startOf('month'),
+  );
   const {calendarRowMonth, weekDaysList, weeksList} = useCalendar({
     calendarMonthId: month.format('YYYY-MM-DD'),
     calendarFirstDayOfWeek: 'monday',
     calendarActiveDateRanges: [range],
     calendarMinDateId: minDate,
-    getCalendarMonthFormat: date => dayjs(date).format('MMMM YYYY'),
-    getCalendarWeekDayFormat: date => dayjs(date).format('ddd'),
-    getCalendarDayFormat: date => dayjs(date).format('D'),
+    getCalendarMonthFormat: date => moment(date).format('MMMM YYYY'),
+    getCalendarWeekDayFormat: date => moment(date).format('ddd'),
+    getCalendarDayFormat: date => moment(date).format('D'),
   });
 
   return (
@@ -48,13 +50,13 @@ export function DatePicker({initialDate, range, minDate, onSelect}: Props) {
           icon={ChevronLeft}
           variant="filled"
           label={t('curator.form.previousMonth')}
-          onPress={() => setMonth(month.subtract(1, 'month'))}
+          onPress={() => setMonth(month.clone().subtract(1, 'month'))}
         />
         <IconButton
           icon={ChevronRight}
           variant="filled"
           label={t('curator.form.nextMonth')}
-          onPress={() => setMonth(month.add(1, 'month'))}
+          onPress={() => setMonth(month.clone().add(1, 'month'))}
         />
       </View>
       <View aria-hidden className="flex-row pb-2">
@@ -100,7 +102,7 @@ function DayCell({day, onPress}: DayCellProps) {
   }
   return (
     <Touchable
-      aria-label={dayjs(day.date).format('dddd D MMMM YYYY')}
+      aria-label={moment(day.date).format('dddd D MMMM YYYY')}
       disabled={day.isDisabled}
       onPress={onPress}
       className="h-11 flex-1 items-center">

@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import {useController, type Control} from 'react-hook-form';
+import moment from 'moment-timezone';
+import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {SheetHeading} from '@/modals/SheetHeading';
@@ -63,7 +63,7 @@ export function WallClockField({control, name, range, onChange}: Props) {
       <PickerButton
         icon={Calendar}
         label={dateLabel}
-        value={dayjs(field.value.date).format('ddd D MMM YYYY')}
+        value={moment(field.value.date).format('ddd D MMM YYYY')}
         isInvalid={fieldState.invalid}
         onPress={pickDate}
       />

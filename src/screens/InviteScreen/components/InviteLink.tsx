@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import maxBy from 'lodash/maxBy';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Unlink from 'lucide-react-native/icons/unlink';
+import moment from 'moment-timezone';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -19,10 +19,10 @@ import {useServices} from '@/hooks/useServices';
 import {buildWebLink} from '@/links';
 import {useConfirm} from '@/modals/useConfirm';
 
-import {InviteSkeleton} from './InviteSkeleton';
 import {getTimeLeft} from '../getTimeLeft';
 import {useOfferNotificationsOnClose} from '../useOfferNotificationsOnClose';
 import {useOpenInvites} from '../useOpenInvites';
+import {InviteSkeleton} from './InviteSkeleton';
 
 const CLOCK_INTERVAL_MS = 10_000;
 
@@ -83,7 +83,7 @@ export function InviteLink({map}: {map: PlaceMap}) {
         icon={Clock}
         title={t(`crew.invite.expiresIn.${unit}`, {count})}
         message={t('crew.invite.validity', {
-          time: dayjs(invite.expiresAt).format(t('crew.invite.expiryFormat')),
+          time: moment(invite.expiresAt).format(t('crew.invite.expiryFormat')),
         })}
       />
       <View className="grow justify-end gap-2 px-gutter">

@@ -1,5 +1,5 @@
-import dayjs from 'dayjs';
 import Pencil from 'lucide-react-native/icons/pencil';
+import moment from 'moment-timezone';
 import {useTranslation} from 'react-i18next';
 
 import type {Member, PlaceMap} from '@/api/types';
@@ -46,7 +46,7 @@ export function MemberRow({map, member, sharedPlaceCount}: Props) {
       title={displayName}
       subtitle={t('crew.members.summary', {
         count: sharedPlaceCount,
-        date: dayjs(joinedAt).format(t('crew.members.joinedFormat')),
+        date: moment(joinedAt).format(t('crew.members.joinedFormat')),
       })}
       subtitleLineCount={3}
       trailing={
