@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useSessionManager} from '@/hooks/useSession';
-
-import {DisplayNameForm} from '../DisplayNameScreen/DisplayNameForm';
+import {DisplayNameForm} from '@/screens/shared/DisplayNameForm';
 
 /** The navigator replaces this screen as soon as the account has a name. */
 export function ChooseNameScreen() {

@@ -14,12 +14,12 @@ import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {useBasemap} from '@/hooks/useBasemap';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
+import {useFacilities} from '@/screens/shared/curator/queries';
 import {decodeSquareCode, getSquareCenter} from '@/square';
 import type {ScreenProps} from '@/types/navigation';
 
 import {FRAME_MARGIN, getAspectRatio} from './areaFrame';
 import {AreaControls} from './components/AreaControls';
-import {useFacilities} from '../CuratorEventScreen/queries';
 
 const VENUE_ZOOM = 14.5;
 

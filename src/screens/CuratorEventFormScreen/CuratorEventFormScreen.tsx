@@ -17,6 +17,9 @@ import {FormTextField} from '@/components/FormTextField';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {showToast} from '@/components/showToast';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
+import {EventLoader} from '@/screens/shared/curator/components/EventLoader';
+import {useEventAction} from '@/screens/shared/curator/useEventAction';
+import {useFormatArea} from '@/screens/shared/curator/useFormatArea';
 import type {ScreenProps} from '@/types/navigation';
 
 import {CoverField} from './components/CoverField';
@@ -30,9 +33,6 @@ import {
 import {useCoverChoice} from './useCoverChoice';
 import {useEventForm} from './useEventForm';
 import {formatUtcOffset, getTimeZoneCity, type WallClock} from './wallClock';
-import {useFormatArea} from '../CuratorAreaScreen/useFormatArea';
-import {EventLoader} from '../CuratorEventScreen/components/EventLoader';
-import {useEventAction} from '../CuratorEventScreen/useEventAction';
 
 type Props = ScreenProps<'CuratorEventForm'>;
 

@@ -7,22 +7,22 @@ import type {CuratorEvent} from '@/api/curator';
 import {IconButton} from '@/components/IconButton';
 import {showToast} from '@/components/showToast';
 import {SkeletonRows} from '@/components/Skeleton';
-import type {ScreenProps} from '@/types/navigation';
-
-import {CategoryCounts} from './components/CategoryCounts';
-import {EventLoader} from './components/EventLoader';
-import {EventSummary} from './components/EventSummary';
-import {MapHeaderFrame} from './components/MapHeaderFrame';
-import {MissingSection} from './components/MissingSection';
-import {PublishFooter} from './components/PublishFooter';
-import {QueryNotice} from './components/QueryStates';
-import {WarningsSection} from './components/WarningsSection';
+import {EventLoader} from '@/screens/shared/curator/components/EventLoader';
+import {MapHeaderFrame} from '@/screens/shared/curator/components/MapHeaderFrame';
+import {QueryNotice} from '@/screens/shared/curator/components/QueryStates';
 import {
   useCuratorEvent,
   useFacilities,
   useFacilityWarnings,
   usePaths,
-} from './queries';
+} from '@/screens/shared/curator/queries';
+import type {ScreenProps} from '@/types/navigation';
+
+import {CategoryCounts} from './components/CategoryCounts';
+import {EventSummary} from './components/EventSummary';
+import {MissingSection} from './components/MissingSection';
+import {PublishFooter} from './components/PublishFooter';
+import {WarningsSection} from './components/WarningsSection';
 import {useEventMenu} from './useEventMenu';
 
 export function CuratorEventScreen({route}: ScreenProps<'CuratorEvent'>) {

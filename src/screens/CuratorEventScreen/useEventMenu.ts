@@ -9,9 +9,8 @@ import {useOnlineAction} from '@/components/useOnlineAction';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useConfirm} from '@/modals/useConfirm';
 import {useShowMenu} from '@/modals/useShowMenu';
-
-import {QUERY_KEYS} from './queries';
-import {useEventAction} from './useEventAction';
+import {QUERY_KEYS} from '@/screens/shared/curator/queries';
+import {useEventAction} from '@/screens/shared/curator/useEventAction';
 
 /** Offers Withdraw for a published event, and Delete for any other. */
 export function useEventMenu({id, title, status}: CuratorEvent) {

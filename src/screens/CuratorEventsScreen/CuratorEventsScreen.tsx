@@ -7,14 +7,14 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {ScreenTitle} from '@/components/ScreenTitle';
-import type {ScreenProps} from '@/types/navigation';
-
-import {CuratorEventCard} from './components/CuratorEventCard';
 import {
   QueryNotice,
   QueryPlaceholder,
-} from '../CuratorEventScreen/components/QueryStates';
-import {useCuratorEvents} from '../CuratorEventScreen/queries';
+} from '@/screens/shared/curator/components/QueryStates';
+import {useCuratorEvents} from '@/screens/shared/curator/queries';
+import type {ScreenProps} from '@/types/navigation';
+
+import {CuratorEventCard} from './components/CuratorEventCard';
 
 export function CuratorEventsScreen({
   navigation,

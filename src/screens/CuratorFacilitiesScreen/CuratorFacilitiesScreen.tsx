@@ -9,6 +9,14 @@ import type {Facility} from '@/api/events';
 import {IconButton} from '@/components/IconButton';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
+import {
+  EDITING_ZOOM,
+  EditorFrame,
+} from '@/screens/shared/curator/components/EditorFrame';
+import {EventLoader} from '@/screens/shared/curator/components/EventLoader';
+import {PanelHeading} from '@/screens/shared/curator/components/PanelHeading';
+import {QueryNotice} from '@/screens/shared/curator/components/QueryStates';
+import {useFacilities, usePaths} from '@/screens/shared/curator/queries';
 import {getSquareAt, getSquareBounds, getSquareCenter} from '@/square';
 import type {LatLon, Square} from '@/types/geo';
 import type {ScreenProps} from '@/types/navigation';
@@ -16,14 +24,6 @@ import type {ScreenProps} from '@/types/navigation';
 import {FacilityForm} from './components/FacilityForm';
 import {FacilityWarningNotice} from './components/FacilityWarningNotice';
 import {useFacilityEditor, type FacilityDraft} from './useFacilityEditor';
-import {
-  EDITING_ZOOM,
-  EditorFrame,
-} from '../CuratorEventScreen/components/EditorFrame';
-import {EventLoader} from '../CuratorEventScreen/components/EventLoader';
-import {PanelHeading} from '../CuratorEventScreen/components/PanelHeading';
-import {QueryNotice} from '../CuratorEventScreen/components/QueryStates';
-import {useFacilities, usePaths} from '../CuratorEventScreen/queries';
 
 type Props = ScreenProps<'CuratorFacilities'>;
 

@@ -14,9 +14,8 @@ import {
 import type {Facility, FacilityCategory} from '@/api/events';
 import {showToast} from '@/components/showToast';
 import {useTextSchema} from '@/hooks/useTextSchema';
+import {useEventAction} from '@/screens/shared/curator/useEventAction';
 import type {LatLon} from '@/types/geo';
-
-import {useEventAction} from '../CuratorEventScreen/useEventAction';
 
 /** The facility in the panel. Its name is in the form. */
 export interface FacilityDraft {

@@ -6,15 +6,14 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@/components/EmptyState';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {FACILITY_CATEGORIES} from '@/packs';
-import type {ScreenProps} from '@/types/navigation';
-
-import {FacilityRow} from '../CuratorEventScreen/components/FacilityRow';
-import {QueryPlaceholder} from '../CuratorEventScreen/components/QueryStates';
-import {SearchableList} from '../CuratorEventScreen/components/SearchableList';
+import {FacilityRow} from '@/screens/shared/curator/components/FacilityRow';
+import {QueryPlaceholder} from '@/screens/shared/curator/components/QueryStates';
+import {SearchableList} from '@/screens/shared/curator/components/SearchableList';
 import {
   useFacilities,
   useFacilityWarnings,
-} from '../CuratorEventScreen/queries';
+} from '@/screens/shared/curator/queries';
+import type {ScreenProps} from '@/types/navigation';
 
 export function CuratorFacilityListScreen({
   navigation,

@@ -10,13 +10,13 @@ import {ScreenFrame} from '@/components/ScreenFrame';
 import {useFileErrorMessage} from '@/hooks/useFileErrorMessage';
 import {useServices} from '@/hooks/useServices';
 import {readPickedFile} from '@/placeFiles';
+import {EventLoader} from '@/screens/shared/curator/components/EventLoader';
+import {QueryPlaceholder} from '@/screens/shared/curator/components/QueryStates';
+import {useFacilities, usePaths} from '@/screens/shared/curator/queries';
 import type {ScreenProps} from '@/types/navigation';
 
 import {ImportPreview} from './components/ImportPreview';
 import {buildImportPlan, type EventContents} from './importPlan';
-import {EventLoader} from '../CuratorEventScreen/components/EventLoader';
-import {QueryPlaceholder} from '../CuratorEventScreen/components/QueryStates';
-import {useFacilities, usePaths} from '../CuratorEventScreen/queries';
 
 export function CuratorImportScreen({route}: ScreenProps<'CuratorImport'>) {
   const {eventId} = route.params;

@@ -7,9 +7,9 @@ import {
   removeFacility,
 } from '@/api/curator';
 import {showToast} from '@/components/showToast';
+import {useEventAction} from '@/screens/shared/curator/useEventAction';
 
 import {batchPaths, type EventContents} from './importPlan';
-import {useEventAction} from '../CuratorEventScreen/useEventAction';
 
 /** Returns a function that gives "3 facilities", "1 path" or both. */
 export function useDescribeContents(): (contents: EventContents) => string {

@@ -8,13 +8,15 @@ import {ListRow} from '@/components/ListRow';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {Text} from '@/components/Text';
 import {useFormatDistance} from '@/hooks/useFormatDistance';
+import {QueryPlaceholder} from '@/screens/shared/curator/components/QueryStates';
+import {SearchableList} from '@/screens/shared/curator/components/SearchableList';
+import {
+  getPathDistanceM,
+  PATH_KINDS,
+} from '@/screens/shared/curator/eventPaths';
+import {usePaths} from '@/screens/shared/curator/queries';
+import {useDescribePath} from '@/screens/shared/curator/useDescribePath';
 import type {ScreenProps} from '@/types/navigation';
-
-import {QueryPlaceholder} from '../CuratorEventScreen/components/QueryStates';
-import {SearchableList} from '../CuratorEventScreen/components/SearchableList';
-import {getPathDistanceM, PATH_KINDS} from '../CuratorEventScreen/eventPaths';
-import {usePaths} from '../CuratorEventScreen/queries';
-import {useDescribePath} from '../CuratorPathsScreen/useDescribePath';
 
 export function CuratorPathListScreen({
   navigation,

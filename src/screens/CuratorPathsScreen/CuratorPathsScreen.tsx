@@ -9,21 +9,21 @@ import type {MapCanvasHandle} from '@/components/map/types';
 import {getBboxCenter, getBboxOfPoints, getMetersPerPoint} from '@/geo';
 import {useTheme} from '@/hooks/useTheme';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
+import {
+  EDITING_ZOOM,
+  EditorFrame,
+} from '@/screens/shared/curator/components/EditorFrame';
+import {EventLoader} from '@/screens/shared/curator/components/EventLoader';
+import {QueryNotice} from '@/screens/shared/curator/components/QueryStates';
+import {findNearestPath} from '@/screens/shared/curator/eventPaths';
+import {buildActivePathOverlay} from '@/screens/shared/curator/overlays';
+import {useFacilities, usePaths} from '@/screens/shared/curator/queries';
 import type {LatLon} from '@/types/geo';
 import type {ScreenProps} from '@/types/navigation';
 
 import {DrawingPanel} from './components/DrawingPanel';
 import {PathsSummary} from './components/PathsSummary';
 import {SelectedPathPanel} from './components/SelectedPathPanel';
-import {
-  EDITING_ZOOM,
-  EditorFrame,
-} from '../CuratorEventScreen/components/EditorFrame';
-import {EventLoader} from '../CuratorEventScreen/components/EventLoader';
-import {QueryNotice} from '../CuratorEventScreen/components/QueryStates';
-import {findNearestPath} from '../CuratorEventScreen/eventPaths';
-import {buildActivePathOverlay} from '../CuratorEventScreen/overlays';
-import {useFacilities, usePaths} from '../CuratorEventScreen/queries';
 
 const TAP_RADIUS = 22;
 

@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {addDrawnPaths, removeDrawnPath, setPathClosed} from '@/api/curator';
 import {showToast} from '@/components/showToast';
-
-import type {EventPath} from '../CuratorEventScreen/eventPaths';
-import {useEventAction} from '../CuratorEventScreen/useEventAction';
+import type {EventPath} from '@/screens/shared/curator/eventPaths';
+import {useEventAction} from '@/screens/shared/curator/useEventAction';
 
 /** Closes an open path, reopens a closed one or removes a drawn one, with Undo. */
 export function usePathAction(eventId: string, onSuccess: () => void) {

@@ -5,14 +5,14 @@ import {CheckMark} from '@/components/CheckMark';
 import {ListRow} from '@/components/ListRow';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {Text} from '@/components/Text';
+import {SearchableList} from '@/screens/shared/curator/components/SearchableList';
 import type {ScreenProps} from '@/types/navigation';
 
-import {listTimeZoneOptions} from './timeZoneOptions';
 import {
   formatUtcOffset,
   getDeviceTimeZone,
 } from '../CuratorEventFormScreen/wallClock';
-import {SearchableList} from '../CuratorEventScreen/components/SearchableList';
+import {listTimeZoneOptions} from './timeZoneOptions';
 
 export function CuratorTimeZoneScreen({
   navigation,

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
+import {DisplayNameForm} from '@/screens/shared/DisplayNameForm';
 import type {ScreenProps} from '@/types/navigation';
-
-import {DisplayNameForm} from './DisplayNameForm';
 
 export function DisplayNameScreen({navigation}: ScreenProps<'DisplayName'>) {
   const {t} = useTranslation();

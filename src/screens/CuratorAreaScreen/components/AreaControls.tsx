@@ -9,11 +9,11 @@ import {Button} from '@/components/Button';
 import {useMapCamera} from '@/components/map/useMapCamera';
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {Text} from '@/components/Text';
+import {useFormatArea} from '@/screens/shared/curator/useFormatArea';
 import type {Bbox} from '@/types/geo';
 import type {Camera} from '@/types/mapView';
 
 import {findAreaProblem, getFramedBbox, getFrameRect} from '../areaFrame';
-import {useFormatArea} from '../useFormatArea';
 import {AreaFrame} from './AreaFrame';
 
 const SHAPES = [

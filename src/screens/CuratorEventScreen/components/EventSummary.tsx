@@ -11,8 +11,10 @@ import {useFormatEventDates} from '@/components/event/useFormatEventDates';
 import {useFormatSize} from '@/components/event/useFormatSize';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
-
-import {EventStatusTag, getPublicationStatus} from './EventStatusTag';
+import {
+  EventStatusTag,
+  getPublicationStatus,
+} from '@/screens/shared/curator/components/EventStatusTag';
 
 const ACTIONS = [
   {name: 'facilities', icon: MapPin, routeName: 'CuratorFacilities'},

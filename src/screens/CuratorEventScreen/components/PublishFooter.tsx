@@ -9,8 +9,7 @@ import {Notice} from '@/components/Notice';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Text} from '@/components/Text';
 import {useConfirm} from '@/modals/useConfirm';
-
-import {useEventAction} from '../useEventAction';
+import {useEventAction} from '@/screens/shared/curator/useEventAction';
 
 interface Props {
   event: CuratorEvent;

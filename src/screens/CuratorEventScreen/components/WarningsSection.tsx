@@ -4,8 +4,7 @@ import type {FacilityWarning} from '@/api/curator';
 import {Button} from '@/components/Button';
 import {SectionHeading} from '@/components/SectionHeading';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
-
-import {FacilityRow} from './FacilityRow';
+import {FacilityRow} from '@/screens/shared/curator/components/FacilityRow';
 
 const MAX_ROW_COUNT = 5;
 

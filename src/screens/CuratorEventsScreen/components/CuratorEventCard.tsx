@@ -8,11 +8,10 @@ import {useFormatEventDates} from '@/components/event/useFormatEventDates';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-
 import {
   EventStatusTag,
   getDisplayStatus,
-} from '../../CuratorEventScreen/components/EventStatusTag';
+} from '@/screens/shared/curator/components/EventStatusTag';
 
 interface Props {
   event: CuratorEvent;

@@ -5,8 +5,8 @@ import type {CuratorEvent} from '@/api/curator';
 import {Notice} from '@/components/Notice';
 import {isInBbox} from '@/geo';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
+import {useFacilityWarnings} from '@/screens/shared/curator/queries';
 
-import {useFacilityWarnings} from '../../CuratorEventScreen/queries';
 import type {FacilityDraft} from '../useFacilityEditor';
 
 interface Props {

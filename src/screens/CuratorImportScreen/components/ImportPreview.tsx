@@ -12,17 +12,17 @@ import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {isInBbox} from '@/geo';
+import {MapHeaderFrame} from '@/screens/shared/curator/components/MapHeaderFrame';
+import {mergePaths} from '@/screens/shared/curator/eventPaths';
 
-import {MapHeaderFrame} from '../../CuratorEventScreen/components/MapHeaderFrame';
-import {mergePaths} from '../../CuratorEventScreen/eventPaths';
+import {AdjustmentList} from '../../ImportPlacesScreen/components/AdjustmentList';
+import {UnresolvedRow} from '../../ImportPlacesScreen/components/UnresolvedRow';
+import {useFoundSquares} from '../../ImportPlacesScreen/useFoundSquares';
 import {hasCategory, type EventContents, type ImportPlan} from '../importPlan';
 import {useImportRows} from '../useImportRows';
 import {ImportFooter} from './ImportFooter';
 import {ImportNotes} from './ImportNotes';
 import {ImportRowItem} from './ImportRowItem';
-import {AdjustmentList} from '../../ImportPlacesScreen/components/AdjustmentList';
-import {UnresolvedRow} from '../../ImportPlacesScreen/components/UnresolvedRow';
-import {useFoundSquares} from '../../ImportPlacesScreen/useFoundSquares';
 
 interface Props {
   event: CuratorEvent;

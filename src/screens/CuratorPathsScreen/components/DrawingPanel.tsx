@@ -8,12 +8,11 @@ import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {NudgeArrows} from '@/components/place/NudgeArrows';
 import {useFormatDistance} from '@/hooks/useFormatDistance';
+import {PanelHeading} from '@/screens/shared/curator/components/PanelHeading';
+import {getPathLengthM} from '@/screens/shared/curator/eventPaths';
+import {useEventAction} from '@/screens/shared/curator/useEventAction';
 import {getSquareAt, getSquareCenter} from '@/square';
 import type {LatLon} from '@/types/geo';
-
-import {PanelHeading} from '../../CuratorEventScreen/components/PanelHeading';
-import {getPathLengthM} from '../../CuratorEventScreen/eventPaths';
-import {useEventAction} from '../../CuratorEventScreen/useEventAction';
 
 interface Props {
   eventId: string;

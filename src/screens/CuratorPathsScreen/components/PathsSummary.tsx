@@ -8,14 +8,13 @@ import {Button} from '@/components/Button';
 import {Spinner} from '@/components/Spinner';
 import {Text} from '@/components/Text';
 import {useTheme} from '@/hooks/useTheme';
-
-import {PanelHeading} from '../../CuratorEventScreen/components/PanelHeading';
+import {PanelHeading} from '@/screens/shared/curator/components/PanelHeading';
 import {
   PATH_KINDS,
   type EventPath,
   type PathKind,
-} from '../../CuratorEventScreen/eventPaths';
-import {PATH_STYLES} from '../../CuratorEventScreen/overlays';
+} from '@/screens/shared/curator/eventPaths';
+import {PATH_STYLES} from '@/screens/shared/curator/overlays';
 
 interface Props {
   paths: EventPath[] | undefined;

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
+import {PanelHeading} from '@/screens/shared/curator/components/PanelHeading';
+import type {EventPath} from '@/screens/shared/curator/eventPaths';
+import {useDescribePath} from '@/screens/shared/curator/useDescribePath';
 
-import {PanelHeading} from '../../CuratorEventScreen/components/PanelHeading';
-import type {EventPath} from '../../CuratorEventScreen/eventPaths';
-import {useDescribePath} from '../useDescribePath';
 import {usePathAction} from '../usePathAction';
 
 interface Props {

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {IconTile} from '@/components/IconTile';
 import {useFormatDistance} from '@/hooks/useFormatDistance';
 
-import {getPathLengthM, type EventPath} from '../CuratorEventScreen/eventPaths';
+import {getPathLengthM, type EventPath} from './eventPaths';
 
 const TILE_PROPS = {
   drawn: {icon: PenLine, tone: 'brand'},
