@@ -1,4 +1,4 @@
-"""Sets up the development database at DATABASE_URL. dev/start calls it with one command."""
+"""Sets up the development database at DATABASE_URL. Takes one of COMMANDS."""
 
 import sys
 from collections.abc import Callable
@@ -24,14 +24,26 @@ def run_database_statement(statement: sql.SQL) -> None:
 
 
 def create_database() -> None:
+    """Creates the database unless it exists, and migrates it."""
     try:
         psycopg.connect(**connection.get_connection_params()).close()
     except psycopg.OperationalError:
         run_database_statement(sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0"))
+    call_command("migrate", verbosity=0)
 
 
 def drop_database() -> None:
     run_database_statement(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+
+
+def terminate_connections() -> None:
+    """Ends the other connections to this database only."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND usename = current_user"
+            " AND pid <> pg_backend_pid()"
+        )
 
 
 def is_seed_pending() -> bool:
@@ -39,9 +51,8 @@ def is_seed_pending() -> bool:
 
 
 def prepare_database() -> None:
-    """Creates and migrates the database. One with no accounts also gets the sample map data."""
+    """Creates the database. One with no accounts also gets the sample map data."""
     create_database()
-    call_command("migrate", verbosity=0)
     if is_seed_pending():
         call_command("flush", interactive=False)
     if not get_user_model().objects.exists():
@@ -60,6 +71,8 @@ def finish_seed() -> None:
 
 
 COMMANDS: dict[str, Callable[[], None]] = {
+    "create": create_database,
+    "disconnect": terminate_connections,
     "prepare": prepare_database,
     "drop": drop_database,
     "seed-status": print_seed_status,

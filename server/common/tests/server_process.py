@@ -3,9 +3,16 @@ import socket
 import subprocess
 import sys
 from contextlib import contextmanager
+from typing import NamedTuple
 from urllib.parse import urlsplit
 
 from django.db import connection
+
+
+class ServerProcess(NamedTuple):
+    pid: int
+    # host:port
+    address: str
 
 
 def get_database_url():
@@ -16,7 +23,7 @@ def get_database_url():
 
 @contextmanager
 def run_server_process(*, log_file=None, **variables):
-    """Runs uvicorn and yields its `host:port`. Connections queue until it has started."""
+    """Runs uvicorn and yields a ServerProcess. Connections queue until it has started."""
     environment = {
         **os.environ,
         "DATABASE_URL": get_database_url(),
@@ -28,10 +35,11 @@ def run_server_process(*, log_file=None, **variables):
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         descriptor = listener.fileno()
         command = [sys.executable, "-m", "uvicorn", "config.asgi:application", f"--fd={descriptor}"]
+        command.append("--ws-per-message-deflate=false")
         with subprocess.Popen(
             command, env=environment, pass_fds=[descriptor], stdout=log_file, stderr=log_file
         ) as process:
             try:
-                yield f"127.0.0.1:{listener.getsockname()[1]}"
+                yield ServerProcess(process.pid, f"127.0.0.1:{listener.getsockname()[1]}")
             finally:
                 process.terminate()

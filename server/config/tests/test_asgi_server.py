@@ -27,9 +27,9 @@ def address(django_db_setup, root_directory):
             LOG_LEVEL="INFO",
             MEDIA_ROOT=str(root_directory / "media"),
             STATIC_ROOT=str(root_directory / "static"),
-        ) as server_address,
+        ) as server,
     ):
-        yield server_address
+        yield server.address
 
 
 @pytest.fixture

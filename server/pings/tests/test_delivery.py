@@ -43,15 +43,15 @@ def test_ping_crosses_two_server_processes_through_redis(shared_map, sender):
     _, sender_token = AuthToken.objects.create(sender)
     _, owner_token = AuthToken.objects.create(shared_map.owner)
     with (
-        run_server_process() as first_address,
-        run_server_process() as second_address,
-        connect(f"ws://{second_address}/api/socket", open_timeout=60) as socket,
+        run_server_process() as first_server,
+        run_server_process() as second_server,
+        connect(f"ws://{second_server.address}/api/socket", open_timeout=60) as socket,
     ):
         socket.send(json.dumps({"type": "authenticate", "token": owner_token}))
         assert json.loads(socket.recv(timeout=60)) == {"type": "ready"}
 
         ping = httpx.post(
-            f"http://{first_address}/api/pings",
+            f"http://{first_server.address}/api/pings",
             json=build_ping_body(shared_map),
             headers={"Authorization": f"Bearer {sender_token}"},
             timeout=60,
