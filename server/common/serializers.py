@@ -24,9 +24,3 @@ class ApiErrorSerializer(serializers.Serializer):
             **super().get_fields(),
             "fields": serializers.DictField(child=messages, required=False),
         }
-
-
-class HealthSerializer(serializers.Serializer):
-    status = serializers.ChoiceField(
-        ["ok", "degraded"], help_text="`degraded` while Redis is unreachable."
-    )

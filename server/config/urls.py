@@ -1,7 +1,7 @@
 from django.contrib import admin
 from django.urls import include, path
 
-from common.views import HealthView
+from common.health import HealthView
 
 admin.site.site_header = "Squarely administration"
 admin.site.site_title = "Squarely"

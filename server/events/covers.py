@@ -11,7 +11,7 @@ JPEG_QUALITY = 85
 
 
 def convert_cover(upload: IO[bytes]) -> bytes:
-    """Return `upload` as an upright JPEG within MAX_COVER_SIZE, with no metadata."""
+    """Returns `upload` as an upright JPEG within MAX_COVER_SIZE, with no metadata."""
     try:
         image = decode_image(upload)
     except (OSError, ValueError, SyntaxError, Image.DecompressionBombError) as error:

@@ -79,7 +79,7 @@ def get_default_view(archive: TileArchive | None) -> DefaultView:
 
 
 def parse_attribution(attribution: str) -> list[Credit]:
-    """Split `attribution`, which is plain text or HTML, at each copyright sign."""
+    """Splits `attribution`, which is plain text or HTML, at each copyright sign."""
     names = (name.strip(" |,\n") for name in html.unescape(strip_tags(attribution)).split("©"))
     return [
         Credit(f"© {name}", CREDIT_URLS.get(name, OPENSTREETMAP_CREDIT_URL))

@@ -46,7 +46,7 @@ class Bbox(NamedTuple):
         )
 
     def overlaps_span(self, start: Position, end: Position) -> bool:
-        """Return whether this box overlaps the box with the corners `start` and `end`."""
+        """Returns whether this box overlaps the box with the corners `start` and `end`."""
         return (
             min(start.lat, end.lat) <= self.max_lat
             and max(start.lat, end.lat) >= self.min_lat
@@ -70,7 +70,7 @@ def clamp_lat(lat: float) -> float:
 
 
 def get_mercator_scale(lat: float) -> float:
-    """Return the Mercator units per meter of ground at `lat`."""
+    """Returns the Mercator units per meter of ground at `lat`."""
     return 1 / math.cos(math.radians(clamp_lat(lat)))
 
 
@@ -80,13 +80,13 @@ def project_position(position: Position) -> MercatorPoint:
 
 
 def unproject_point(point: MercatorPoint) -> Position:
-    """Return the position of `point`, rounded to OpenStreetMap's seven decimals."""
+    """Returns the position of `point`, rounded to OpenStreetMap's seven decimals."""
     lon, lat = mercantile.lnglat(*point)
     return Position(round(lat, 7), round(lon, 7))
 
 
 def get_distance_m(start: Position, end: Position) -> float:
-    """Return the great-circle distance, by the haversine formula."""
+    """Returns the great-circle distance, by the haversine formula."""
     start_lat, end_lat = math.radians(start.lat), math.radians(end.lat)
     lat_term = math.sin((end_lat - start_lat) / 2) ** 2
     lon_term = math.sin(math.radians(end.lon - start.lon) / 2) ** 2

@@ -39,7 +39,7 @@ class ImportSummary:
 
 @transaction.atomic
 def import_extract(*, path: Path, name: str, report_progress: ProgressCallback) -> ImportSummary:
-    """Replace the extract `name` with the file at `path`. Readers see the old rows until commit."""
+    """Replaces the extract `name` with the file at `path`. Readers see old rows until commit."""
     if not path.is_file():
         raise OsmImportError("no such file")
     if remove_extract(name=name):
@@ -75,7 +75,7 @@ def import_extract(*, path: Path, name: str, report_progress: ProgressCallback) 
 
 
 def remove_extract(*, name: str) -> bool:
-    """Delete the extract `name` with its rows, and return whether it existed."""
+    """Deletes the extract `name` with its rows, and returns whether it existed."""
     deleted_count, _ = Extract.objects.filter(name=name).delete()
     return deleted_count > 0
 
@@ -87,7 +87,7 @@ def write_gazetteer(
     towns: SettlementIndex,
     districts: SettlementIndex,
 ) -> int:
-    """Write one entry per candidate and the vocabulary, and return the entry count."""
+    """Writes one entry per candidate and the vocabulary, and returns the entry count."""
     entries = CopyWriter(GazetteerEntry._meta.db_table, extract_id=extract.pk)
     for candidate in candidates:
         if not is_variant_of_mapped_town(candidate, towns):

@@ -9,13 +9,13 @@ ASSETS_DIRECTORY = Path(__file__).parent / "assets"
 
 @cache
 def load_glyphs() -> dict[str, bytes]:
-    """Return every glyph range, keyed by `<font>/<start>-<end>.pbf`."""
+    """Returns every glyph range, keyed by `<font>/<start>-<end>.pbf`."""
     with ZipFile(ASSETS_DIRECTORY / "glyphs.zip") as archive:
         return {name: archive.read(name) for name in archive.namelist() if name.endswith(".pbf")}
 
 
 @cache
 def load_sprites() -> dict[str, bytes]:
-    """Return every sprite sheet and index, keyed by file name."""
+    """Returns every sprite sheet and index, keyed by file name."""
     paths = sorted((ASSETS_DIRECTORY / "sprites").iterdir())
     return {path.name: path.read_bytes() for path in paths if path.suffix in {".json", ".png"}}

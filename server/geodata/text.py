@@ -24,13 +24,13 @@ ABBREVIATIONS = {
 
 
 def split_words(text: str) -> list[str]:
-    """Return the lowercase ASCII words of `text`: "King's Café" gives kings, cafe."""
+    """Returns the lowercase ASCII words of `text`: "King's Café" gives kings, cafe."""
     composed_text = unicodedata.normalize("NFKC", APOSTROPHE_PATTERN.sub("", text))
     return WORD_PATTERN.findall(anyascii(composed_text).lower().replace("&", " and "))
 
 
 def get_index_words(texts: Iterable[str]) -> set[str]:
-    """Return every word that finds `texts`: "l'Église" gives leglise, l and eglise."""
+    """Returns every word that finds `texts`: "l'Église" gives leglise, l and eglise."""
     text = " ".join(texts)
     words = {*split_words(text), *split_words(APOSTROPHE_PATTERN.sub(" ", text))}
     abbreviations = {short for full, short in ABBREVIATIONS.items() if full in words}
@@ -43,12 +43,12 @@ def remove_separators(text: str) -> str:
 
 
 def build_name_key(words: Iterable[str]) -> str:
-    """Return a key that is equal for the same `words` in any order."""
+    """Returns a key that is equal for the same `words` in any order."""
     return " ".join(sorted(words))
 
 
 def list_single_edits(text: str) -> set[str]:
-    """Return the strings one deletion, transposition, substitution or insertion from `text`."""
+    """Returns the strings one deletion, transposition, substitution or insertion from `text`."""
     edits = set()
     for index in range(len(text) + 1):
         prefix, suffix = text[:index], text[index:]

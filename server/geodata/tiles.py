@@ -21,7 +21,7 @@ class TileArchive:
         self._get_directory = lru_cache(DIRECTORY_CACHE_SIZE)(self._read_directory)
 
     def read_tile(self, zoom: int, x: int, y: int) -> bytes | None:
-        """Return the tile as stored, still compressed, or None if the archive lacks it."""
+        """Returns the tile as stored, still compressed, or None if the archive lacks it."""
         if zoom > self.header["max_zoom"] or max(x, y) >= 2**zoom:
             return None
         tile_id = zxy_to_tileid(zoom, x, y)

@@ -29,7 +29,7 @@ ASSET_MAX_AGE_SECONDS = int(timedelta(days=1).total_seconds())
 
 
 def build_asset_response(request: Request, body: bytes | None, content_type: str) -> HttpResponse:
-    """Return a cacheable 200 or 304 for `body`, or a cacheable 404 when it is None."""
+    """Returns a cacheable 200 or 304 for `body`, or a cacheable 404 when it is None."""
     response: HttpResponse
     if body is None:
         response = NotFoundError().to_response()

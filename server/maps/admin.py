@@ -10,7 +10,7 @@ from django.utils.html import format_html, format_html_join
 
 from maps.models import Guide, GuideReport, MapKind
 from maps.selectors.guides import PublicMap
-from maps.services.guides import set_listing_blocked
+from maps.services.moderation import set_listing_blocked
 
 
 @admin.register(Guide)

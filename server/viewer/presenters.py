@@ -46,7 +46,7 @@ class NumberedPlace:
 
 
 def parse_address(text: str) -> Address | None:
-    """Check the shape of text in any letter case. Only the viewer's script can decode it."""
+    """Checks the shape of text in any letter case. Only the viewer's script can decode it."""
     if not re.fullmatch(SQUARE_CODE_PATTERN, text, re.ASCII | re.IGNORECASE):
         return None
     first_word, second_word, number, area_code = text.lower().split(".")
@@ -54,6 +54,9 @@ def parse_address(text: str) -> Address | None:
 
 
 def list_numbered_places(public_map: PublicMap) -> list[NumberedPlace]:
+    rows = public_map.places.values_list(
+        "id", "name", "note", "street", "square_code", "lat", "lon", named=True
+    )
     # Numbers count the public places, since a gap in guide_index would reveal a private one.
     return [
         NumberedPlace(
@@ -66,7 +69,7 @@ def list_numbered_places(public_map: PublicMap) -> list[NumberedPlace]:
             lat=f"{place.lat:.6f}",
             lon=f"{place.lon:.6f}",
         )
-        for number, place in enumerate(public_map.places, start=1)
+        for number, place in enumerate(rows, start=1)
     ]
 
 

@@ -35,7 +35,7 @@ def render_page(
     status: int = 200,
     is_indexable: bool = False,
 ) -> HttpResponse:
-    """Render a viewer page. Templates get no request, so no page depends on who is asking."""
+    """Renders a viewer page. Templates get no request, so no page depends on who is asking."""
     path = escape_uri_path(request.path)
     site_context = {
         "public_url": settings.PUBLIC_URL,

@@ -3,7 +3,7 @@ from django.db import connection
 from rest_framework.exceptions import ValidationError
 
 from common.error_handlers import convert_validation_error
-from common.views import HealthView
+from common.health import HealthView
 
 
 def get_error(response):

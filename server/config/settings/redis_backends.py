@@ -19,7 +19,11 @@ CACHES: dict[str, dict[str, Any]] = {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_KEY_PREFIX,
-        "OPTIONS": {"socket_connect_timeout": 0.25, "socket_timeout": 0.25},
+        "OPTIONS": {
+            "pool_class": "common.redis_pool.ProcessConnectionPool",
+            "socket_connect_timeout": 0.25,
+            "socket_timeout": 0.25,
+        },
     },
 }
 

@@ -23,7 +23,7 @@ def write_pack(
     output_directory: Path,
     report_progress: Callable[[float], None],
 ) -> Path:
-    """Write the zip of `event` into `output_directory` and return its path."""
+    """Writes the zip of `event` into `output_directory` and returns its path."""
     archive = get_basemap_archive()
     if archive is None:
         raise PackBuildError("The server has no map to put in the pack. Ask its operator.")

@@ -14,7 +14,7 @@ MAX_TILE_MARGIN_M = 4_000
 
 
 def cut_tiles(archive: TileArchive, area: Bbox, output_path: Path) -> None:
-    """Write the tiles of `archive` that cover `area` and its margin as a PMTiles file."""
+    """Writes the tiles of `archive` that cover `area` and its margin as a PMTiles file."""
     max_zoom = archive.header["max_zoom"]
     detailed_tiles = mercantile.tiles(*area, max_zoom)
     if not any(archive.read_tile(tile.z, tile.x, tile.y) for tile in detailed_tiles):

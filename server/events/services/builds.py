@@ -37,7 +37,7 @@ def record_progress(build_id: int, progress: float) -> None:
 
 
 def claim_stalled_builds() -> list[int]:
-    """Return the ids of the builds that have lost their worker or task, and reset their timers."""
+    """Returns the ids of the builds that lost their worker or task, and resets their timers."""
     now = timezone.now()
     stalled_builds = list_active_builds().filter(
         heartbeat_at__lt=now - BUILD_HEARTBEAT_TIMEOUT, deadline__gte=now
@@ -73,7 +73,7 @@ def run_build(*, build_id: int) -> None:
 
 @transaction.atomic
 def snapshot_draft(event_id: UUID) -> tuple[Event, Publication]:
-    """Read the draft under its lock, so that an edit made during the build stays unpublished."""
+    """Reads the draft under its lock, so that an edit made during the build stays unpublished."""
     event = lock_event(event_id)
     prefetch_related_objects([event], "facilities", "drawn_paths", "closures")
     publication = Publication(

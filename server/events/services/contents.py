@@ -18,7 +18,7 @@ Row = TypeVar("Row", Facility, DrawnPath)
 
 @transaction.atomic
 def add_facilities(*, event_id: UUID, facilities: list[dict[str, Any]]) -> None:
-    """Add all of `facilities` or none."""
+    """Adds all of `facilities` or none."""
     event = lock_event(event_id)
     rows = [Facility(event=event, **fields) for fields in facilities]
     insert_new_rows(event, event.facilities.all(), rows)
@@ -45,7 +45,7 @@ def remove_facility(*, event_id: UUID, facility_id: UUID) -> None:
 
 @transaction.atomic
 def add_paths(*, event_id: UUID, paths: list[dict[str, Any]]) -> None:
-    """Add all of `paths` or none."""
+    """Adds all of `paths` or none."""
     event = lock_event(event_id)
     rows = [
         DrawnPath(
@@ -67,7 +67,7 @@ def remove_path(*, event_id: UUID, path_id: UUID) -> None:
 
 
 def insert_new_rows(event: Event, existing_rows: QuerySet[Row], rows: list[Row]) -> None:
-    """Skip the ids that `existing_rows` has, so that a retried request changes nothing."""
+    """Skips the ids that `existing_rows` has, so that a retried request changes nothing."""
     existing_ids = set(existing_rows.values_list("id", flat=True))
     new_rows = [row for row in rows if row.id not in existing_ids]
     try:

@@ -25,7 +25,7 @@ def record_edit(event: Event) -> None:
 
 
 def delete_file_on_commit(file: FieldFile) -> None:
-    """Delete the stored file once no committed row refers to it."""
+    """Deletes the stored file once no committed row refers to it."""
     if name := file.name:
         transaction.on_commit(lambda: file.storage.delete(name), robust=True)
 
@@ -36,7 +36,7 @@ def validate_dates(event: Event) -> None:
 
 
 def create_event(*, event_id: UUID, details: dict[str, Any]) -> bool:
-    """Return False when `event_id` exists already, as it does on a retry."""
+    """Returns False when `event_id` exists already, as it does on a retry."""
     validate_dates(Event(**details))
     _, is_created = Event.objects.get_or_create(pk=event_id, defaults=details)
     return is_created

@@ -12,7 +12,7 @@ from events.tasks import build_pack
 
 
 def publish_event(*, event_id: UUID) -> None:
-    """Queue a build. Visitors keep the current version until it succeeds."""
+    """Queues a build. Visitors keep the current version until it succeeds."""
     with transaction.atomic():
         event = lock_event(event_id)
         discard_finished_build(event)

@@ -7,7 +7,7 @@ from geodata.tests.builders import OsmFile
 
 
 def get_ends(path):
-    """Return the first and last point of `path` in the meters of the test coordinates."""
+    """Returns the first and last point of `path` in the meters of the test coordinates."""
     return [
         (
             round((point["lon"] - 25) * METERS_PER_DEGREE / 2),

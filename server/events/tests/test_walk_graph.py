@@ -11,7 +11,7 @@ from geodata.tests.builders import get_lat_lon
 
 
 def measure_walk(event, start, end):
-    """Return the meters between two nodes of the event's graph (Bellman-Ford), or None."""
+    """Returns the meters between two nodes of the event's graph (Bellman-Ford), or None."""
     graph = build_event_graph(event)
     distances = [math.inf] * len(graph.nodes)
     distances[graph.nodes.index(Position(**get_lat_lon(*start)))] = 0

@@ -22,7 +22,7 @@ class PieceIndex:
         }
 
     def find_closed_piece_ids(self, closure: PathClosure) -> set[str]:
-        """Match `closure` by node ids, and also by shape if mappers have since edited its way."""
+        """Matches `closure` by node ids, and also by shape if mappers have since edited its way."""
         matches = [self._piece_ids_by_pair.get(pair) for pair in list_node_pairs(closure.node_ids)]
         piece_ids = {piece_id for piece_id in matches if piece_id is not None}
         if None in matches:
@@ -51,7 +51,7 @@ def project_line(points: list[Position]) -> LineString:
 
 
 def list_existing_paths(area: Bbox, closures: Iterable[PathClosure]) -> list[PathPiece]:
-    """Return the pieces in `area`, with `is_closed` set on those that `closures` cover."""
+    """Returns the pieces in `area`, with `is_closed` set on those that `closures` cover."""
     index = PieceIndex(area)
     closed_ids = {
         piece_id for closure in closures for piece_id in index.find_closed_piece_ids(closure)

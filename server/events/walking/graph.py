@@ -74,7 +74,7 @@ def clip_path(path: DrawnPath, area: Bbox) -> list[Line]:
 
 
 def convert_lines(lines: list[Line]) -> WalkGraph:
-    """Make one node of the points at the same position, and one edge per pair of nodes."""
+    """Makes one node of the points at the same position, and one edge per pair of nodes."""
     node_ids: dict[Position, int] = {}
     edges: dict[frozenset[int], Edge] = {}
     for line in lines:

@@ -29,7 +29,7 @@ class Segment:
 
 
 def join_lines(*, drawn: list[Line], existing: list[Line], tolerance: float) -> list[Line]:
-    """Return lines that cover `drawn` and `existing` and share a point wherever they join.
+    """Returns lines that cover `drawn` and `existing` and share a point wherever they join.
 
     A drawn line joins every line that it crosses, or that passes within `tolerance` of one of
     its ends. Existing lines join each other only at the points that they already share.
@@ -68,7 +68,7 @@ def join_at_crossing(segment: Segment, other: Segment) -> None:
 
 
 def list_leading_segments(end: Point, segments: list[Segment], tolerance: float) -> list[Segment]:
-    """Return the `segments` by which a line leaves `end`. A later one near it closes a loop."""
+    """Returns the `segments` by which a line leaves `end`. A later one near it closes a loop."""
     for index, segment in enumerate(segments):
         if end.hausdorff_distance(segment.shape) > tolerance:
             return segments[: index + 1]
@@ -76,7 +76,7 @@ def list_leading_segments(end: Point, segments: list[Segment], tolerance: float)
 
 
 def connect_end(end: Point, nearby_segments: list[Segment]) -> list[Line]:
-    """Return a connector from `end` to a new junction on each line in `nearby_segments`."""
+    """Returns a connector from `end` to a new junction on each line in `nearby_segments`."""
     segments_by_line = defaultdict(list)
     for segment in nearby_segments:
         segments_by_line[segment.line_index].append(segment)

@@ -48,7 +48,7 @@ def load_pieces(area: Bbox) -> list[PathPiece]:
 
 
 def load_clipped_ways(bbox: Bbox) -> Iterator[PathPiece]:
-    """Yield the parts of ways in `bbox`. An edge shared by two ways or extracts appears once."""
+    """Yields the parts of ways in `bbox`. An edge shared by two ways or extracts appears once."""
     seen_pairs: set[NodePair] = set()
     for footpath in list_footpaths(bbox):
         points = list(map(Position, footpath.lats, footpath.lons))

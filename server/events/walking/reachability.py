@@ -25,7 +25,7 @@ class FacilityWarning:
 
 
 def list_facility_warnings(event: Event) -> list[FacilityWarning]:
-    """Return a warning for each facility that the event's main path network does not reach."""
+    """Returns a warning for each facility that the event's main path network does not reach."""
     graph = build_event_graph(event)
     component_ids = label_components(graph)
     points = [project_position(node) for node in graph.nodes]
@@ -60,7 +60,7 @@ def list_facility_warnings(event: Event) -> list[FacilityWarning]:
 
 
 def label_components(graph: WalkGraph) -> dict[int, int]:
-    """Map each node id to the lowest node id in its connected component."""
+    """Maps each node id to the lowest node id in its connected component."""
     neighbors = defaultdict(list)
     for edge in graph.edges:
         neighbors[edge.from_id].append(edge.to_id)

@@ -92,7 +92,7 @@ def get_cell(candidate: Candidate, cell_size: float) -> tuple[int, int]:
 
 
 def find_clusters(candidates: list[Candidate]) -> Iterator[list[Candidate]]:
-    """Group `candidates` by flood fill over grid cells as wide as their merge distance."""
+    """Groups `candidates` by flood fill over grid cells as wide as their merge distance."""
     cell_size = MERGE_DISTANCES[get_merge_class(candidates[0])]
     unvisited_cells = defaultdict(list)
     for candidate in candidates:
@@ -111,7 +111,7 @@ def find_clusters(candidates: list[Candidate]) -> Iterator[list[Candidate]]:
 
 
 def merge_cluster(cluster: list[Candidate]) -> Candidate:
-    """Return the most central candidate, completed with what the others know."""
+    """Returns the most central candidate, completed with what the others know."""
     if len(cluster) == 1:
         return cluster[0]
     sources = [candidate for candidate in cluster if not candidate.is_inferred] or cluster

@@ -38,7 +38,7 @@ class Feature:
     lines: list[list[WayNode]] = field(default_factory=list)
 
     def get_label_position(self) -> Position:
-        """Return a position inside a closed outline, or the middle node of an open one."""
+        """Returns a position inside a closed outline, or the middle node of an open one."""
         if len(self.outline) >= MIN_RING_NODE_COUNT and self.outline[0] == self.outline[-1]:
             return Position(*Polygon(self.outline).point_on_surface().coords[0])
         return self.outline[len(self.outline) // 2]

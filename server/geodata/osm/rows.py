@@ -55,7 +55,7 @@ def build_segment_rows(feature: Feature) -> Iterator[Row]:
 
 
 def build_context(candidate: Candidate, towns: SettlementIndex, districts: SettlementIndex) -> str:
-    """Return the line below a result's name, such as "Mikonkatu 8, 00100 Helsinki"."""
+    """Returns the line below a result's name, such as "Mikonkatu 8, 00100 Helsinki"."""
     if candidate.category in TOWNS:
         return ""
     town = candidate.town or towns.find_name(candidate.position)

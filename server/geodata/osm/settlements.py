@@ -24,7 +24,7 @@ class SettlementIndex:
         )
 
     def find_name(self, position: Position) -> str:
-        """Return the settlement that is nearest relative to its radius, or "" if none is near."""
+        """Returns the settlement that is nearest relative to its radius, or "" if none is near."""
         indexes = self._tree.query(Point(position.lon, position.lat))
         candidates = [
             (get_distance_m(position, center) / radius_m, name)

@@ -51,7 +51,7 @@ def is_street(tags: Tags) -> bool:
 
 
 def get_category(tags: Tags) -> str | None:
-    """Return a value such as "cafe", or None when `tags` do not describe a place."""
+    """Returns a value such as "cafe", or None when `tags` do not describe a place."""
     for key, value in STOP_TAGS:
         if tags.get(key) == value:
             return value
@@ -63,7 +63,7 @@ def get_category(tags: Tags) -> str | None:
 
 
 def get_aliases(tags: Tags) -> list[str]:
-    """Return the alternative names and the translations (`name:sv`)."""
+    """Returns the alternative names and the translations (`name:sv`)."""
     return [
         alias
         for key, value in tags.items()

@@ -57,7 +57,7 @@ def find_nearest_street(position: Position) -> str | None:
 def order_by_distance(
     entries: QuerySet[GazetteerEntry], position: Position, radius_m: float
 ) -> QuerySet[GazetteerEntry]:
-    """Return the `entries` within `radius_m` of `position`, nearest first."""
+    """Returns the `entries` within `radius_m` of `position`, nearest first."""
     center, box, radius = project_circle(position, radius_m)
     return (
         entries.alias(distance=Distance(ENTRY_POINT, center))
@@ -67,7 +67,7 @@ def order_by_distance(
 
 
 def project_circle(position: Position, radius_m: float) -> tuple[Point, Box, float]:
-    """Return the center, bounding box and radius of the circle on the Mercator plane."""
+    """Returns the center, bounding box and radius of the circle on the Mercator plane."""
     x, y = project_position(position)
     radius = radius_m * get_mercator_scale(position.lat)
     return Point(x, y), Box(Point(x - radius, y - radius), Point(x + radius, y + radius)), radius

@@ -35,10 +35,13 @@ def search_gazetteer(*, text: str, origin: Position | None) -> list[GazetteerEnt
 
 
 def filter_entries(spellings: set[Spelling], vocabulary: Vocabulary) -> QuerySet[GazetteerEntry]:
-    """Return the entries that hold every term of a spelling, and one of the terms in a name."""
+    """Returns the entries that hold every term of a spelling, and one of the terms in a name."""
     terms = {term for spelling in spellings for term in spelling}
     all_terms_query = " | ".join(f"({format_terms(spelling, ' & ')})" for spelling in spellings)
     any_term_query = format_terms(terms, " | ")
+    if all(len(spelling) == 1 for spelling in spellings):
+        # all_words includes name_words, and its index would read every house on each `road`.
+        return GazetteerEntry.objects.filter(Matches("name_words", any_term_query))
     if any(vocabulary.rare_terms.isdisjoint(spelling) for spelling in spellings):
         return GazetteerEntry.objects.filter(
             Matches("all_words", all_terms_query), Matches("name_words", any_term_query)
@@ -57,7 +60,7 @@ def format_terms(terms: Iterable[Term], operator: str) -> str:
 
 
 def build_weighted_distance(spellings: set[Spelling], origin: Position | None) -> Expression:
-    """Rank by distance over prominence. An exact name squares it, so a far city beats a pub."""
+    """Ranks by distance over prominence. An exact name squares it, so a far city beats a pub."""
     name_keys = [build_name_key(term.word for term in spelling) for spelling in spellings]
     exact_weight = F("prominence") * F("prominence") * EXACT_NAME_WEIGHT
     weight = Case(When(name_keys__overlap=name_keys, then=exact_weight), default=F("prominence"))
@@ -68,7 +71,7 @@ def build_weighted_distance(spellings: set[Spelling], origin: Position | None) -
 
 
 def remove_duplicates(entries: list[GazetteerEntry]) -> list[GazetteerEntry]:
-    """Drop the entries that repeat an earlier one from an overlapping extract."""
+    """Drops the entries that repeat an earlier one from an overlapping extract."""
     unique_entries: list[GazetteerEntry] = []
     for entry in entries:
         if not any(is_duplicate(entry, other) for other in unique_entries):

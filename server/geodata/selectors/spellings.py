@@ -13,7 +13,7 @@ Spelling = tuple[Term, ...]
 
 
 def list_spelling_tiers(words: list[str], vocabulary: Vocabulary) -> Iterator[set[Spelling]]:
-    """Yield sets of spellings. A search uses the first set that matches an entry."""
+    """Yields sets of spellings. A search uses the first set that matches an entry."""
     joined_word = "".join(words)
     vocabulary.load_words([*words, joined_word])
     yield filter_known_spellings([build_spelling(words), build_spelling([joined_word])], vocabulary)
@@ -28,7 +28,7 @@ def list_spelling_tiers(words: list[str], vocabulary: Vocabulary) -> Iterator[se
 
 
 def build_spelling(words: list[str]) -> Spelling:
-    """Match whole words, except the last, which the user may still be typing."""
+    """Matches whole words, except the last, which the user may still be typing."""
     return (*(Term(word, is_prefix=False) for word in words[:-1]), build_prefix_term(words[-1]))
 
 
@@ -37,7 +37,7 @@ def build_prefix_term(word: str) -> Term:
 
 
 def is_house_number(word: str) -> bool:
-    """Return True for "12", "12b" and the "b" of "12 b"."""
+    """Returns True for "12", "12b" and the "b" of "12 b"."""
     return len(word) == 1 or (word[0].isdigit() and len(word) <= MAX_HOUSE_NUMBER_LENGTH)
 
 
@@ -46,7 +46,7 @@ def filter_known_spellings(spellings: Iterable[Spelling], vocabulary: Vocabulary
 
 
 def find_corrections(words: list[str], vocabulary: Vocabulary) -> set[Spelling]:
-    """Return the spellings one typo from `words` that consist of gazetteer words.
+    """Returns the spellings one typo from `words` that consist of gazetteer words.
 
     A house number is never corrected, because the result would be a different house.
     """

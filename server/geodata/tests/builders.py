@@ -72,7 +72,7 @@ class OsmFile:
 
 
 def write_tile_archive(path, tiles, metadata=None):
-    """Write `tiles`, a mapping from (zoom, x, y) to bytes, as a gzipped PMTiles archive."""
+    """Writes `tiles`, a mapping from (zoom, x, y) to bytes, as a gzipped PMTiles archive."""
     header = {
         "tile_type": TileType.MVT,
         "tile_compression": Compression.GZIP,

@@ -69,12 +69,3 @@ class MapDeleteSerializer(serializers.Serializer):
         required=False,
         help_text="When given, a map with any other place or member is not deleted.",
     )
-
-
-class MapTransferSerializer(serializers.Serializer):
-    mapId = serializers.UUIDField(source="map_id")
-    newOwnerId = serializers.UUIDField(source="new_owner_id")
-
-
-class AccountDeleteSerializer(serializers.Serializer):
-    transfers = MapTransferSerializer(many=True, required=False)

@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from accounts.authentication import get_request_user
 from accounts.views import AccountView
 from common.serializers import validate_data
-from maps.serializers.maps import AccountDeleteSerializer
+from maps.serializers.account import AccountDeleteSerializer
 from maps.services.account_deletion import delete_account
 
 

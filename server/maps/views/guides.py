@@ -12,7 +12,9 @@ from maps.renderers import OrjsonRenderer
 from maps.selectors.guides import get_directory_page, get_public_map
 from maps.serializers import guides as serializers
 from maps.serializers.maps import MapSerializer
-from maps.services import guides as services
+from maps.services.guides import publish_guide, unpublish_guide
+from maps.services.moderation import report_guide
+from maps.services.share_links import create_share_link, reset_share_link
 from maps.views.maps import build_map_response
 
 
@@ -21,7 +23,7 @@ class ShareLinkView(APIView):
     def post(self, request: Request, map_id: UUID) -> Response:
         """Keeps the map's `shareSlug` if it has one."""
         user = get_request_user(request)
-        services.create_share_link(user=user, map_id=map_id)
+        create_share_link(user=user, map_id=map_id)
         return build_map_response(user, map_id)
 
 
@@ -29,7 +31,7 @@ class ShareLinkResetView(APIView):
     @extend_schema(operation_id="resetShareLink", responses=MapSerializer)
     def post(self, request: Request, map_id: UUID) -> Response:
         user = get_request_user(request)
-        services.reset_share_link(user=user, map_id=map_id)
+        reset_share_link(user=user, map_id=map_id)
         return build_map_response(user, map_id)
 
 
@@ -43,7 +45,7 @@ class PublishView(APIView):
         """Also updates a published guide."""
         user = get_request_user(request)
         data = validate_data(serializers.GuidePublishSerializer, request.data)
-        services.publish_guide(user=user, map_id=map_id, **data)
+        publish_guide(user=user, map_id=map_id, **data)
         return build_map_response(user, map_id)
 
 
@@ -51,7 +53,7 @@ class UnpublishView(APIView):
     @extend_schema(operation_id="unpublishGuide", responses=MapSerializer)
     def post(self, request: Request, map_id: UUID) -> Response:
         user = get_request_user(request)
-        services.unpublish_guide(user=user, map_id=map_id)
+        unpublish_guide(user=user, map_id=map_id)
         return build_map_response(user, map_id)
 
 
@@ -86,5 +88,5 @@ class GuideReportView(APIView):
     )
     def post(self, request: Request, slug: str) -> Response:
         data = validate_data(serializers.GuideReportSerializer, request.data)
-        services.report_guide(user=get_request_user(request), slug=slug, **data)
+        report_guide(user=get_request_user(request), slug=slug, **data)
         return Response(status=204)
