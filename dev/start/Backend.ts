@@ -55,7 +55,6 @@ export class Backend {
       'npm',
       'run',
       '--silent',
-      '--if-present',
       'build:viewer',
     ]);
   }
@@ -80,6 +79,10 @@ export class Backend {
       'server/manage.py',
       ...args,
     ]);
+  }
+
+  async terminateDatabaseConnections(): Promise<void> {
+    await this.processes.run('database', this.getDatabaseCommand('disconnect'));
   }
 
   async deleteData(): Promise<void> {

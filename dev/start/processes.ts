@@ -20,6 +20,10 @@ export function getScriptCommand(scriptPath: string): Command {
 /** Child processes that share an environment, and stop together. */
 export class ProcessGroup {
   private readonly children = new Set<ChildProcess>();
+  private readonly daemons = new Map<
+    string,
+    {child: ChildProcess; command: Command}
+  >();
   private readonly failure = new AbortController();
   private isStopping = false;
 
@@ -29,9 +33,22 @@ export class ProcessGroup {
   start(name: string, command: Command): void {
     const child = this.spawnChild(command);
     printOutput(name, child.stdout, child.stderr);
+    this.daemons.set(name, {child, command});
     child.on('close', () => {
-      this.failure.abort(new Error(`The ${name} process stopped.`));
+      if (!child.killed || this.isStopping) {
+        this.failure.abort(new Error(`The ${name} process stopped.`));
+      }
     });
+  }
+
+  /** Kills a started process with SIGKILL, and resolves to a function that restarts it. */
+  async kill(name: string): Promise<() => void> {
+    const daemon = this.daemons.get(name);
+    if (!daemon?.child.kill('SIGKILL')) {
+      throw new Error(`No process named ${name} is running.`);
+    }
+    await once(daemon.child, 'exit');
+    return () => this.start(name, daemon.command);
   }
 
   async run(name: string, command: Command): Promise<void> {

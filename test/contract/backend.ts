@@ -14,13 +14,16 @@ interface Backend extends Transport {
   readSignInCode(email: string): Promise<string>;
 }
 
+/** ws throws an unhandled error event, even for a close during the handshake. */
+export const createNodeSocket = (url: string) =>
+  new WebSocket(url).on('error', () => {});
+
 function createBackend(): Backend {
   const {CONTRACT_SERVER_URL, CONTRACT_MAIL_URL} = process.env;
   if (CONTRACT_SERVER_URL && CONTRACT_MAIL_URL) {
     return {
       serverUrl: CONTRACT_SERVER_URL,
-      // ws throws an unhandled error event, even for a close during the handshake.
-      createSocket: url => new WebSocket(url).on('error', () => {}),
+      createSocket: createNodeSocket,
       readSignInCode: email => fetchSignInCode(CONTRACT_MAIL_URL, email),
     };
   }
