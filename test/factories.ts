@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import type {Account, Member, Ping, Place, PlaceMap} from '@/api/types';
+import type {Account, Ping, Place, PlaceMap} from '@/api/types';
 import {encodeSquareCode, getSquareAt, getSquareCenter} from '@/square';
 import type {PlaceDraft} from '@/sync';
 import type {Square} from '@/types/geo';
@@ -75,16 +75,6 @@ export function buildPlaceDraft(
     square: buildSquare(),
     name: 'Back door',
     street: 'Mikonkatu',
-    ...overrides,
-  };
-}
-
-export function buildMember(overrides: Partial<Member> = {}): Member {
-  return {
-    userId: randomUUID(),
-    displayName: 'Aino',
-    role: 'member',
-    joinedAt: CREATED_AT,
     ...overrides,
   };
 }

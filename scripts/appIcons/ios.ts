@@ -6,6 +6,7 @@ import {
   buildGrid,
   buildLogo,
   buildTile,
+  renderSvgPaths,
   type Shape,
   VIEWPORT_SIZE,
 } from './shapes';
@@ -14,11 +15,7 @@ const LAUNCH_LOGO_POINTS = 96;
 const DARK_APPEARANCE = [{appearance: 'luminosity', value: 'dark'}];
 
 function renderPng(shapes: Shape[], sizePx: number) {
-  const paths = shapes.map(
-    ({pathData, color, opacity}) =>
-      `<path d="${pathData}" fill="${color}" opacity="${opacity}"/>`,
-  );
-  const svg = `<svg width="${sizePx}" height="${sizePx}" viewBox="0 0 ${VIEWPORT_SIZE} ${VIEWPORT_SIZE}">${paths.join('')}</svg>`;
+  const svg = `<svg width="${sizePx}" height="${sizePx}" viewBox="0 0 ${VIEWPORT_SIZE} ${VIEWPORT_SIZE}">${renderSvgPaths(shapes)}</svg>`;
   return sharp(Buffer.from(svg)).png();
 }
 

@@ -52,3 +52,12 @@ export function buildGrid(size: number): Shape[] {
 export function buildLogo(size: number): Shape[] {
   return [buildTile(size, (size * 11) / 40), ...buildGrid((size * 24) / 40)];
 }
+
+export function renderSvgPaths(shapes: Shape[]): string {
+  return shapes
+    .map(
+      ({pathData, color, opacity}) =>
+        `<path d="${pathData}" fill="${color}" opacity="${opacity}"/>`,
+    )
+    .join('');
+}

@@ -2,16 +2,13 @@ import sharp from 'sharp';
 
 import {THEME_COLORS} from '@/theme/tokens';
 
-import {buildLogo, VIEWPORT_SIZE} from '../appIcons/shapes';
+import {buildLogo, renderSvgPaths, VIEWPORT_SIZE} from '../appIcons/shapes';
 
 const {brand, onBrand, selection} = THEME_COLORS.light;
 
 export function drawLogo(): string {
-  const paths = buildLogo(VIEWPORT_SIZE).map(
-    ({pathData, color, opacity}) =>
-      `<path d="${pathData}" fill="${color}" opacity="${opacity}"/>`,
-  );
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${VIEWPORT_SIZE} ${VIEWPORT_SIZE}">${paths.join('')}</svg>`;
+  const paths = renderSvgPaths(buildLogo(VIEWPORT_SIZE));
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${VIEWPORT_SIZE} ${VIEWPORT_SIZE}">${paths}</svg>`;
 }
 
 /** The picture that chat apps show with a link. Its subject is centered, as some crop it square. */

@@ -13,7 +13,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 /** Every failed request rejects with an `ApiError`. */
 export type ApiClient = AxiosInstance;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   serverUrl: string;
   getToken?: () => string | undefined;
   onUnauthorized?: () => void;

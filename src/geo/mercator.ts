@@ -8,7 +8,7 @@ import {METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude} from './distance';
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.051129;
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

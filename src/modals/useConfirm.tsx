@@ -9,7 +9,7 @@ import {IconTile} from '@/components/IconTile';
 import {SheetHeading} from './SheetHeading';
 import {useShowSheet} from './useShowSheet';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

@@ -5,7 +5,7 @@ import {isDiskFull} from './diskSpace';
 import {PackError, throwIfAborted} from './PackError';
 
 /** The most that a lost connection can cost. */
-export const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 // File contents cross the native bridge as base64, which is slow to code in JavaScript.
 const COPY_BLOCK_BYTES = 32 * 1024;
 const PARTIAL_CONTENT_STATUS = 206;

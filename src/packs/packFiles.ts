@@ -8,7 +8,7 @@ import {PackError} from './PackError';
 import type {InstalledPack, PackManifest} from './types';
 
 export const PACKS_DIRECTORY = 'packs';
-export const PACK_FORMAT_VERSION = 1;
+const PACK_FORMAT_VERSION = 1;
 
 /** Ordered by how urgently a visitor looks for each. */
 export const FACILITY_CATEGORIES: FacilityCategory[] = [

@@ -1,4 +1,4 @@
-export type PlaceFileErrorCode =
+type PlaceFileErrorCode =
   | 'fileTooLarge'
   | 'archiveTooLarge'
   | 'emptyFile'

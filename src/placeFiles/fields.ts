@@ -21,7 +21,7 @@ const SYNONYMS = {
 
 export type FieldKind = keyof typeof SYNONYMS;
 
-export interface FieldMatch {
+interface FieldMatch {
   kind: FieldKind;
   /** Among keys of one kind, the lowest rank wins. */
   rank: number;

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-export interface Bucket<Item> {
+interface Bucket<Item> {
   /** No item in this bucket or a later one has a lower priority. */
   minPriority: number;
   items: Item[];

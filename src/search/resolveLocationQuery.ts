@@ -75,8 +75,9 @@ function resolveMapLink(link: MapLink, mapCenter: LatLon): LocationResult {
   }
 }
 
-function hasDefiniteMatch({matches}: LocationResult): boolean {
-  return matches.some(({kind}) => kind !== 'suggestion' && kind !== 'guess');
+/** False for a suggestion or a guess. */
+export function isExactMatch({kind}: LocationMatch): boolean {
+  return kind !== 'suggestion' && kind !== 'guess';
 }
 
 /** Resolves a square address, a map link or coordinates in `text`, without the network. */
@@ -93,5 +94,9 @@ export function resolveLocationQuery(
     ...links.map(link => resolveMapLink(link, center)),
     coordinates && resolvePosition(coordinates, 'coordinates', center),
   ].filter(result => result !== null);
-  return results.find(hasDefiniteMatch) ?? results[0] ?? createResult([]);
+  return (
+    results.find(({matches}) => matches.some(isExactMatch)) ??
+    results[0] ??
+    createResult([])
+  );
 }

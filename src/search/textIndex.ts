@@ -8,7 +8,7 @@ interface IndexEntry<Item> {
   text: string;
 }
 
-export type TextIndex<Item> = readonly IndexEntry<Item>[];
+type TextIndex<Item> = readonly IndexEntry<Item>[];
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 // prettier-ignore

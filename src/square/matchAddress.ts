@@ -24,7 +24,7 @@ export interface AddressContext {
   placePosition?: LatLon;
 }
 
-export interface SquaresByKind {
+interface SquaresByKind {
   /** The square that the address names. */
   exact?: Square[];
   /** Squares of the context that have the same short address. */

@@ -12,7 +12,7 @@ export interface ShortAddress {
   blockNumber: number;
 }
 
-export interface Respelling {
+interface Respelling {
   indexes: AddressIndexes;
   editCount: number;
 }

@@ -6,7 +6,7 @@ import {VOCABULARY} from './vocabulary';
 export const MAX_EDIT_COUNT = 2;
 const CHAR_CODE_A = 97;
 
-export interface SimilarWord {
+interface SimilarWord {
   wordIndex: number;
   editCount: number;
 }

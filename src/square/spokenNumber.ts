@@ -18,7 +18,7 @@ const NUMBER_WORD_VALUES = new Map(
   ].map((word, value) => [word, value]),
 ).set('oh', 0);
 
-export interface SpokenNumber {
+interface SpokenNumber {
   value: number;
   tokenCount: number;
 }

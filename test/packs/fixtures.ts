@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 
 import type {EventMap, Facility, FacilityCategory} from '@/api/events';
 import {offsetPosition} from '@/geo';
-import {PackStore, type InstalledPack, type PackManifest} from '@/packs';
+import {type InstalledPack, type PackManifest, PackStore} from '@/packs';
 import {getEventDirectory} from '@/packs/packFiles';
 import type {WalkGraphData} from '@/routing';
 import type {LatLon} from '@/types/geo';
@@ -18,7 +18,7 @@ export function getSitePosition(eastM: number, northM: number): LatLon {
   return offsetPosition({lat: 60.1738, lon: 24.9455}, eastM, northM);
 }
 
-export function buildFacility(
+function buildFacility(
   name: string,
   category: FacilityCategory,
   position: LatLon,

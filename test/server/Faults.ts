@@ -7,7 +7,7 @@ type Fault = (
   handleRequest: () => RouteResponse,
 ) => Promise<RouteResponse | undefined>;
 
-export interface HeldReply {
+interface HeldReply {
   /** Resolves once the server has handled the request. */
   handled: Promise<void>;
   release(): void;

@@ -2,7 +2,7 @@ import type {ExpressionSpecification} from '@maplibre/maplibre-gl-style-spec';
 
 export const BASEMAP_SOURCE_ID = 'basemap';
 
-export type ZoomStop = [zoom: number, value: number];
+type ZoomStop = [zoom: number, value: number];
 
 export const IS_LINE: ExpressionSpecification = [
   'match',

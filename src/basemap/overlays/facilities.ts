@@ -16,11 +16,11 @@ import {
 } from './pinLayers';
 import {buildPinSquaresOverlay} from './pinSquares';
 
-export const FACILITIES_OVERLAY_ID = 'facilities';
+const FACILITIES_OVERLAY_ID = 'facilities';
 
 const DIMMED_OPACITY = 0.45;
 
-export interface FacilityPin extends LatLon {
+interface FacilityPin extends LatLon {
   id: string;
   name: string;
   category: FacilityPinCategory;

@@ -14,7 +14,7 @@ import {
 } from '../geojson';
 import {IS_POINT} from '../layers/expressions';
 
-export const PINGS_OVERLAY_ID = 'pings';
+const PINGS_OVERLAY_ID = 'pings';
 
 export interface PingMarker {
   id: string;

@@ -14,8 +14,8 @@ import {getSquareWidth, MAX_ZOOM} from '../camera';
 import {createTopEdgeFeature} from '../geojson';
 import {PALETTES} from '../palettes';
 
-// The sprites have the size of a selected pin.
 const MAX_LABEL_LENGTH = 28;
+// The sprites have the size of a selected pin.
 const UNSELECTED_SCALE = 0.76;
 
 // These keep a selected pin and its label clear of the selection's halo.

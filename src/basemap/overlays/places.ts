@@ -19,7 +19,7 @@ import {
 } from './pinLayers';
 import {buildPinSquaresOverlay} from './pinSquares';
 
-export const PLACES_OVERLAY_ID = 'places';
+const PLACES_OVERLAY_ID = 'places';
 
 /** A cluster can hold every place of a map. */
 export const MAX_CLUSTER_SIZE = 2000;

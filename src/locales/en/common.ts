@@ -9,7 +9,6 @@ export const common = {
   notNow: 'Not now',
   ok: 'OK',
   open: 'Open',
-  openSettings: 'Open settings',
   retry: 'Retry',
   save: 'Save',
   share: 'Share',

@@ -19,7 +19,7 @@ const LOCATING_KINDS: FieldKind[] = [
   'location',
 ];
 
-export interface CsvLayout {
+interface CsvLayout {
   delimiter: string;
   header: string[];
   /** The index of the first row after the header. */

@@ -17,7 +17,7 @@ function getItems(value: unknown): unknown[] {
 }
 
 /** Nested values come last, because Google puts the name in `location.name`. */
-export function flattenProperties(object: unknown, depth = 1): Properties {
+function flattenProperties(object: unknown, depth = 1): Properties {
   if (!isObject(object) || depth > MAX_PROPERTY_DEPTH) {
     return [];
   }

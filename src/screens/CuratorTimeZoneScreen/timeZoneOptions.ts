@@ -4,7 +4,7 @@ import union from 'lodash/union';
 
 import {getTimeZoneCity} from '../CuratorEventFormScreen/wallClock';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   /** The IANA name. */
   id: string;
   city: string;

@@ -1,5 +1,6 @@
 import {getBboxCenter} from '@/geo';
 import {
+  type Cell,
   getCellAt,
   getCellBounds,
   getCellOfSquare,
@@ -7,11 +8,10 @@ import {
   getNeighborSquare,
   getSquareAt,
   isSquareInCell,
-  type Cell,
 } from '@/square';
 import type {LatLon, Square} from '@/types/geo';
 
-export type ArrowDirection = 'north' | 'east' | 'south' | 'west';
+type ArrowDirection = 'north' | 'east' | 'south' | 'west';
 
 export interface DrillState {
   /** One cell for each finished level, coarsest first. */

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-export interface TimeLeft {
+interface TimeLeft {
   unit: 'day' | 'hour' | 'minute';
   count: number;
 }

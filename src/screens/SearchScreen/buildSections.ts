@@ -5,7 +5,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import {getDistanceM} from '@/geo';
 import type {LinkTarget} from '@/links';
-import type {LocationMatch} from '@/search';
+import {isExactMatch, type LocationMatch} from '@/search';
 import {encodeSquareCode, isSameSquare} from '@/square';
 import type {LatLon} from '@/types/geo';
 
@@ -37,10 +37,6 @@ interface Sources {
   link: LinkTarget | null;
   mapCenter: LatLon;
   eventId?: string;
-}
-
-export function isExactMatch({kind}: LocationMatch): boolean {
-  return kind !== 'suggestion' && kind !== 'guess';
 }
 
 function createMatchItem(

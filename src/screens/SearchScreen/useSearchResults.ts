@@ -2,15 +2,16 @@ import {useTranslation} from 'react-i18next';
 
 import {countCharacters, MAX_SEARCH_TEXT_LENGTH} from '@/api/limits';
 import type {LinkTarget} from '@/links';
+import {isExactMatch} from '@/search';
 
-import {buildSections, isExactMatch, type SearchSection} from './buildSections';
+import {buildSections, type SearchSection} from './buildSections';
 import {createGazetteerItem} from './searchItems';
 import type {DeviceItems} from './useDeviceItems';
 import {useDeviceMatches} from './useDeviceMatches';
 import {
-  useGazetteerLookup,
   type GazetteerLookup,
   type SearchInput,
+  useGazetteerLookup,
 } from './useGazetteerLookup';
 import {useLocationMatches} from './useLocationMatches';
 

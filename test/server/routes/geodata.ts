@@ -2,7 +2,7 @@ import type {Basemap, ReverseResult, SearchResult} from '@/api/types';
 
 import {respond, type Routes} from '../http';
 
-export const SEARCH_RESULTS: SearchResult[] = [
+const SEARCH_RESULTS: SearchResult[] = [
   {
     id: 'street-1',
     kind: 'street',

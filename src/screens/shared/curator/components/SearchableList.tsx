@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useMemo, useState, type ReactElement} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,7 +14,7 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
 }
 
-export interface SearchableItem {
+interface SearchableItem {
   id: string;
   /** The name first. */
   searchTexts: string[];
