@@ -8,7 +8,7 @@ import {
   Map as MapLibreMap,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
-import {type Ref, useImperativeHandle, useMemo, useRef} from 'react';
+import {type Ref, useImperativeHandle, useMemo, useRef, useState} from 'react';
 
 import {
   getPointPositions,
@@ -96,8 +96,14 @@ export function NativeMapView({
 }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const sourceRefs = useRef<Record<string, GeoJSONSourceRef | null>>({});
-  // The native camera drops commands until the first style has loaded.
+  // Until the first style has loaded, the native camera drops commands, and on
+  // iOS it reports its default position of 0°, 0°.
   const pendingCamera = useRef<Camera | null>(initialCamera);
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+  const [loadedStyleJson, setLoadedStyleJson] = useState<string>();
+  // After a style change, Android adds mounted sources back in hash order.
+  // Mounting them again for each style keeps their drawing order.
+  const mountedOverlays = styleJson === loadedStyleJson ? overlays : [];
 
   function moveCamera(camera: Camera, durationMs: number) {
     if (pendingCamera.current) {
@@ -112,11 +118,14 @@ export function NativeMapView({
     }
   }
 
-  function applyPendingCamera() {
+  function handleStyleLoad() {
+    setLoadedStyleJson(styleJson);
     const camera = pendingCamera.current;
     pendingCamera.current = null;
     if (camera) {
       moveCamera(camera, 0);
+      // A jump to the current position sends no event.
+      onCameraIdle(camera);
     }
   }
 
@@ -135,7 +144,7 @@ export function NativeMapView({
 
   return (
     <MapLibreMap
-      mapStyle={mapStyle}
+      mapStyle={styleJson}
       accessibilityLabel={accessibilityLabel}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"
@@ -148,23 +157,27 @@ export function NativeMapView({
       touchZoom={isInteractive}
       doubleTapZoom={isInteractive}
       doubleTapHoldZoom={isInteractive}
-      onDidFinishLoadingStyle={applyPendingCamera}
+      onDidFinishLoadingStyle={handleStyleLoad}
       onPress={({nativeEvent}) =>
         onPress({position: toPosition(nativeEvent.lngLat)})
       }
-      onRegionIsChanging={({nativeEvent}) =>
-        onCameraMove(toCamera(nativeEvent), nativeEvent.userInteraction)
-      }
-      onRegionDidChange={({nativeEvent}) =>
-        onCameraIdle(toCamera(nativeEvent))
-      }>
+      onRegionIsChanging={({nativeEvent}) => {
+        if (!pendingCamera.current) {
+          onCameraMove(toCamera(nativeEvent), nativeEvent.userInteraction);
+        }
+      }}
+      onRegionDidChange={({nativeEvent}) => {
+        if (!pendingCamera.current) {
+          onCameraIdle(toCamera(nativeEvent));
+        }
+      }}>
       <MapLibreCamera
         ref={cameraRef}
         initialViewState={toCameraStop(initialCamera)}
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
       />
-      {overlays.map(overlay => (
+      {mountedOverlays.map(overlay => (
         <OverlaySource
           key={overlay.id}
           ref={source => {
