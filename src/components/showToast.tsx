@@ -48,6 +48,7 @@ export function showToast(message: string, action?: ToastAction): void {
       duration: action
         ? ACTION_DURATION_MS
         : BASE_DURATION_MS + message.length * DURATION_PER_CHARACTER_MS,
+      accessibilityRole: action ? 'button' : 'alert',
       opacity: 1,
       shadow: false,
       containerStyle: styles.container,

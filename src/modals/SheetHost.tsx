@@ -50,6 +50,8 @@ function SheetLayer({
   useBackButton(sheet.dismiss);
   return (
     <View
+      // A flattened view receives no accessibility action.
+      collapsable={false}
       role="dialog"
       aria-modal={!isCovered}
       aria-hidden={isCovered}

@@ -8,6 +8,7 @@ import {
 import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import {LayoutAnimationConfig} from 'react-native-reanimated';
 
 import {FILL_STYLE} from '@/theme/styles';
 import {MOTION_DURATION_MS} from '@/theme/tokens';
@@ -57,16 +58,24 @@ export function MapSheet({
         onRequestClose: closeSheet,
       }}>
       <GestureHandlerRootView style={FILL_STYLE}>
-        <MapMask onPress={onMaskPress} onDrag={closeSheet} />
-        {!isClosing && (
-          <View className="max-h-[72%]" onAccessibilityEscape={closeSheet}>
-            <SlidingPanel
-              onDismiss={closeSheet}
-              onHeightChange={onHeightChange}>
-              {children}
-            </SlidingPanel>
+        {/* On unmount, an exit animation would keep the native modal over the next screen. */}
+        <LayoutAnimationConfig skipExiting>
+          <View
+            collapsable={false}
+            onAccessibilityEscape={closeSheet}
+            className="flex-1">
+            <MapMask onPress={onMaskPress} onDrag={closeSheet} />
+            {!isClosing && (
+              <View className="max-h-[72%]">
+                <SlidingPanel
+                  onDismiss={closeSheet}
+                  onHeightChange={onHeightChange}>
+                  {children}
+                </SlidingPanel>
+              </View>
+            )}
           </View>
-        )}
+        </LayoutAnimationConfig>
       </GestureHandlerRootView>
     </RawBottomSheet>
   );
