@@ -27,6 +27,12 @@ import type {PendingLink} from './usePendingLink';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which competes with panning a map.
+  fullScreenGestureEnabled: false,
+};
+
 function getScreens(state: SessionState): ScreenTable {
   if (state.status !== 'signedIn') {
     return SIGNED_OUT_SCREENS;
@@ -64,7 +70,7 @@ export function Navigator({pendingLink}: {pendingLink: PendingLink}) {
   return (
     <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       <SheetHost>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {Object.entries(screens).map(([name, {component, options}]) => (
             <Stack.Screen
               key={name}
