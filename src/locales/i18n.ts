@@ -17,3 +17,8 @@ void i18n.init({
   // Text is never parsed as markup, so escaping would only show entities.
   interpolation: {escapeValue: false},
 });
+
+// The built-in formatter creates and keeps an Intl.NumberFormat for each
+// distinct value, and on Hermes each of those is a platform object.
+const numberFormat = new Intl.NumberFormat(i18n.language);
+i18n.services.formatter?.add('number', value => numberFormat.format(value));
