@@ -5,6 +5,8 @@ import {v4 as createUuid} from 'uuid';
 
 import type {SocialProviderConfig, SocialSignIn} from '@/types/services';
 
+import {AppleSignInButton} from './AppleSignInButton';
+
 // The scheme is registered in Info.plist and in android/app/build.gradle.
 const REDIRECT_URL = 'app.squarely:/oauth2redirect';
 
@@ -41,6 +43,7 @@ async function requestOidcToken(provider: SocialProviderConfig, nonce: string) {
 }
 
 export const socialSignIn: SocialSignIn = {
+  AppleButton: AppleSignInButton,
   isSupported: kind => kind === 'oidc' || appleAuth.isSupported,
 
   async authorize(provider) {

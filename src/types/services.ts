@@ -1,3 +1,5 @@
+import type {ComponentType} from 'react';
+
 import type {LatLon} from './geo';
 import type {MapViewComponent} from './mapView';
 
@@ -113,6 +115,8 @@ export interface SocialCredential {
 }
 
 export interface SocialSignIn {
+  /** Apple's own button, which App Review expects for Sign in with Apple. */
+  AppleButton?: ComponentType<{onPress: () => void}>;
   isSupported(kind: SocialProviderConfig['kind']): boolean;
   /** Resolves to null when the user cancels. */
   authorize(provider: SocialProviderConfig): Promise<SocialCredential | null>;

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Button} from 'react-native';
 
 import {createFakeServices} from '@test/fakes/createFakeServices';
 import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
@@ -86,6 +87,19 @@ test('hides a provider that the phone does not support', async () => {
   expect(
     await screen.findByRole('button', {name: /Continue with/}),
   ).toHaveTextContent('Continue with Work');
+});
+
+test('uses the platform’s own button for Sign in with Apple', async () => {
+  configureProviders([{...PROVIDER, name: 'Apple', kind: 'apple'}]);
+  const services = createFakeServices();
+  services.socialSignIn.AppleButton = props => (
+    <Button title="System button" {...props} />
+  );
+  await renderApp({server, services});
+
+  await press('System button');
+
+  expect(services.socialSignIn.requests).toMatchObject([{kind: 'apple'}]);
 });
 
 test('signs in through a configured provider', async () => {

@@ -33,27 +33,37 @@ export function SocialSignInButtons() {
     },
   });
 
+  function renderButton(provider: SocialProvider) {
+    if (provider.kind === 'apple' && socialSignIn.AppleButton) {
+      return (
+        <socialSignIn.AppleButton
+          key={provider.id}
+          onPress={() => !signIn.isPending && signIn.mutate(provider)}
+        />
+      );
+    }
+    const fullLabel = t('signIn.continueWith', {name: provider.name});
+    return (
+      <Button
+        key={provider.id}
+        variant="secondary"
+        className="grow basis-[40%]"
+        label={providers.length === 1 ? fullLabel : provider.name}
+        accessibilityLabel={fullLabel}
+        isDisabled={signIn.isPending}
+        isLoading={signIn.isPending && signIn.variables === provider}
+        onPress={() => signIn.mutate(provider)}
+      />
+    );
+  }
+
   if (providers.length === 0) {
     return null;
   }
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        {providers.map(provider => {
-          const fullLabel = t('signIn.continueWith', {name: provider.name});
-          return (
-            <Button
-              key={provider.id}
-              variant="secondary"
-              className="grow basis-[40%]"
-              label={providers.length === 1 ? fullLabel : provider.name}
-              accessibilityLabel={fullLabel}
-              isDisabled={signIn.isPending}
-              isLoading={signIn.isPending && signIn.variables === provider}
-              onPress={() => signIn.mutate(provider)}
-            />
-          );
-        })}
+        {providers.map(renderButton)}
       </View>
       {signIn.error && <FieldError message={getErrorMessage(signIn.error)} />}
     </>
