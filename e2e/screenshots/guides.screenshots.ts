@@ -48,11 +48,12 @@ const test = baseTest.extend<{guides: {url: string; places: Place[]}[]}>({
 });
 
 class ViewerBrowser extends Phone {
-  /** The viewer reports only its first draw, so a new color scheme needs a reload. */
+  /** The viewer does not report an idle map, so this waits for a fresh load's tiles. */
   override async waitForMap(): Promise<void> {
-    await this.page.reload();
+    await this.page.reload({waitUntil: 'networkidle'});
     const loadingMap = this.page.locator('#map-panel:not([data-state=ready])');
     await expect(loadingMap).toBeHidden();
+    await super.waitForMap();
   }
 }
 
@@ -120,8 +121,10 @@ test('a guide of 2,000 places', async ({createUser, openPhone}) => {
   await captureScreen(phone, 'guide-full-order');
 
   await phone.press('Move to the end');
+  await phone.press('Next');
   await phone.press('Preview');
   await captureOnceVisible(phone, /^By Aino/, 'guide-full-preview');
+  expect(await phone.getText(/^Bench \d+$/).count()).toBeLessThan(100);
 });
 
 test('a shared map', async ({createUser, openPhone}) => {
