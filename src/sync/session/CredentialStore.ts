@@ -3,6 +3,7 @@ import type {KeyValueStorage, SecureStorage} from '@/types/services';
 
 import {type Migration, runMigrations} from '../migrations';
 import {createScopedStorage, readJson, writeJson} from '../storage';
+import {isQueueKey} from '../store/LocalStore';
 
 const MIGRATIONS: Migration[] = [];
 const RECORD_KEY = 'record';
@@ -13,10 +14,15 @@ interface SessionRecord {
   endedTokenKeys: string[];
   /** Set while a signed-out account's data is being removed. */
   accountIdToClear?: string;
+  /** Whether that removal skips the edit queue. */
+  keepsQueue?: boolean;
 }
 
 export const getAccountKeyPrefix = (accountId: string) =>
   `account/${accountId}/`;
+
+export const getSyncKeyPrefix = (accountId: string) =>
+  `${getAccountKeyPrefix(accountId)}sync/`;
 
 /**
  * Tokens are in secure storage, and one record in ordinary storage says what
@@ -61,20 +67,21 @@ export class CredentialStore {
     this.updateRecord({current: current && {...current, account}});
   }
 
-  endSession({keepsData}: {keepsData: boolean}): void {
+  endSession({keepsQueue}: {keepsQueue: boolean}): void {
     const {current, endedTokenKeys} = this.record;
     if (current) {
       this.updateRecord({
         current: undefined,
         endedTokenKeys: [...endedTokenKeys, current.tokenKey],
-        accountIdToClear: keepsData ? undefined : current.account.id,
+        accountIdToClear: current.account.id,
+        keepsQueue,
       });
       this.finishClearingAccount();
     }
   }
 
   clearAccount(accountId: string): void {
-    this.updateRecord({accountIdToClear: accountId});
+    this.updateRecord({accountIdToClear: accountId, keepsQueue: false});
     this.finishClearingAccount();
   }
 
@@ -105,13 +112,21 @@ export class CredentialStore {
   }
 
   private finishClearingAccount(): void {
-    const {accountIdToClear} = this.record;
+    const {accountIdToClear, keepsQueue} = this.record;
     if (accountIdToClear) {
-      const accountStorage = createScopedStorage(
-        this.storage,
-        getAccountKeyPrefix(accountIdToClear),
-      );
-      accountStorage.getKeys().forEach(key => accountStorage.remove(key));
+      const syncPrefix = getSyncKeyPrefix(accountIdToClear);
+      const isKept = (key: string) =>
+        keepsQueue &&
+        key.startsWith(syncPrefix) &&
+        isQueueKey(key.slice(syncPrefix.length));
+      this.storage
+        .getKeys()
+        .filter(
+          key =>
+            key.startsWith(getAccountKeyPrefix(accountIdToClear)) &&
+            !isKept(key),
+        )
+        .forEach(key => this.storage.remove(key));
       this.updateRecord({accountIdToClear: undefined});
     }
   }

@@ -11,7 +11,7 @@ import {SyncEngine} from '../engine/SyncEngine';
 import {LiveSocket, type SocketConnection} from '../LiveSocket';
 import {PingOutbox} from '../pings/PingOutbox';
 import {createScopedStorage} from '../storage';
-import {getAccountKeyPrefix} from './CredentialStore';
+import {getAccountKeyPrefix, getSyncKeyPrefix} from './CredentialStore';
 import {LocalStore} from '../store/LocalStore';
 
 export interface SessionOptions extends Pick<
@@ -47,10 +47,9 @@ export class Session {
   ) {
     const {serverUrl, adapter, createSocket} = options;
     const {signal} = this.abortController;
-    const keyPrefix = getAccountKeyPrefix(accountId);
     const syncStorage = createScopedStorage(
       options.storage,
-      `${keyPrefix}sync/`,
+      getSyncKeyPrefix(accountId),
       signal,
     );
     const onUnauthorized = () => {
@@ -68,7 +67,7 @@ export class Session {
     });
     this.storage = createScopedStorage(
       options.storage,
-      `${keyPrefix}app/`,
+      `${getAccountKeyPrefix(accountId)}app/`,
       signal,
     );
     this.store = new LocalStore(syncStorage);

@@ -95,6 +95,23 @@ describe('after a 401', () => {
     expect(place.name).toBe('Side gate');
   });
 
+  test('clears the cached maps', async () => {
+    const {device} = await setUpExpiredSession();
+
+    expect(device.dumpStorage()).not.toContain('Deliveries');
+  });
+
+  test('with no unsent edit, leaves nothing of the account', async () => {
+    const {device, user, startDevice} = await setUpDevice();
+    const otherDevice = await startDevice();
+    device.session.storage.set('recentSearches', '["Ateneum"]');
+
+    await otherDevice.manager.deleteAccount([]);
+    await flushPromises();
+
+    expect(device.dumpStorage()).not.toContain(user.id);
+  });
+
   test('another account neither sees nor sends the queue', async () => {
     const {server, device} = await setUpExpiredSession();
     device.goOffline();

@@ -135,8 +135,13 @@ export class SessionManager {
   }
 
   private endSession(expiredAccount: Account | undefined): Promise<void> {
-    this.getSession()?.stop();
-    this.credentials.endSession({keepsData: expiredAccount !== undefined});
+    const session = this.getSession();
+    const hasUnsentEdits = (session?.store.getUnsentCount() ?? 0) > 0;
+    session?.stop();
+    // A 401 can mean that the account was deleted, so the cache is never kept.
+    this.credentials.endSession({
+      keepsQueue: expiredAccount !== undefined && hasUnsentEdits,
+    });
     this.setState({status: 'signedOut', expiredAccount});
     return this.revoker.revokeEndedTokens();
   }

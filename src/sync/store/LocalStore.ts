@@ -13,6 +13,11 @@ import {ServerCache} from './ServerCache';
 
 const MIGRATIONS: Migration[] = [];
 
+/** Whether sending the queued edits needs the storage key `key`. */
+export function isQueueKey(key: string): boolean {
+  return /^(formatVersion$|queueCursor$|queue\/|alias\/)/.test(key);
+}
+
 export interface PulledContent {
   mapId: string;
   content: MapContent;
