@@ -130,12 +130,12 @@ test('an event map and its routes', async ({
 test('Walk here outside any pack', async ({createUser, openPhone}) => {
   const phone = await openPhone(await createUser());
   await phone.setSwitches({location: 'denied'});
-  await phone.tapMap(await phone.getMapCenter());
+  await phone.tapMap({lat: 60.1738, lon: 24.9455});
   await phone.press('Walk here');
   await expect(phone.getButton('Open in maps')).toBeVisible();
   await captureScreen(phone, 'route-outside-no-start');
 
-  await phone.tapMap({lat: 60.1734, lon: 24.9441});
+  await phone.tapMap({lat: 60.174, lon: 24.9441});
   await expect(phone.getText('In a straight line')).toBeVisible();
   await captureScreen(phone, 'route-outside');
 });

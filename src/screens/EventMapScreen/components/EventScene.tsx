@@ -7,25 +7,20 @@ import type {Facility, FacilityCategory} from '@/api/events';
 import type {SquareSelection} from '@/atoms/mapFocus';
 import {EventHeader} from '@/components/event/EventHeader';
 import {IconButton} from '@/components/IconButton';
-import {getBboxOfPoints, isInBbox} from '@/geo';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {usePackSource} from '@/hooks/useMapSource';
 import {MapSwitcherChip} from '@/modals/maps/MapSwitcherChip';
 import {usePickNearest} from '@/modals/usePickNearest';
-import type {InstalledPack, PackManifest} from '@/packs';
+import type {InstalledPack} from '@/packs';
 import {getSquareAt} from '@/square';
-import type {Bbox, LatLon} from '@/types/geo';
+import type {LatLon} from '@/types/geo';
 
 import {FacilityFilter} from './FacilityFilter';
 import {FacilityHeading} from './FacilityHeading';
 import {NearestFacilityCard} from './NearestFacilityCard';
 import {MapScene} from '../../MapScene/MapScene';
 import {useMapScene} from '../../MapScene/useMapScene';
-
-function getInitialBbox({event, facilities}: PackManifest): Bbox {
-  const onSite = facilities.filter(facility => isInBbox(facility, event.bbox));
-  return getBboxOfPoints(onSite) ?? event.bbox;
-}
+import {useInitialCamera} from '../useInitialCamera';
 
 function createSelection(facility: Facility): SquareSelection {
   const {id, name} = facility;
@@ -38,7 +33,7 @@ export function EventScene({pack}: {pack: InstalledPack}) {
   const scene = useMapScene(event.id);
   const source = usePackSource(pack);
   const pickNearest = usePickNearest();
-  const [initialBbox] = useState(() => getInitialBbox(pack.manifest));
+  const initialCamera = useInitialCamera(pack.manifest);
   const [categories, setCategories] = useState<FacilityCategory[]>([]);
   // Tracked only while a filter is on, so that other pans re-render nothing.
   const [filterCenter, setFilterCenter] = useState<LatLon>();
@@ -81,7 +76,7 @@ export function EventScene({pack}: {pack: InstalledPack}) {
     <MapScene
       scene={scene}
       source={source}
-      initialView={{bbox: initialBbox}}
+      initialView={initialCamera}
       accessibilityLabel={t('events.map.label', {title: event.title})}
       overlays={[overlay]}
       onFeaturePress={({id}) => selectFacility(id)}
