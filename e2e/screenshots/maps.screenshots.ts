@@ -98,7 +98,10 @@ test('a personal map’s detail', async ({createUser, openPhone}) => {
 
   await phone.getButton('Show on map').hover();
   await phone.page.mouse.wheel(0, 1000);
-  await expect(phone.getButton('Show on map')).not.toBeInViewport();
+  // The top bar repeats the title once the list has scrolled.
+  await expect(
+    phone.page.getByRole('heading', {name: /^Deliveries/}),
+  ).toHaveCount(2);
   await captureScreen(phone, 'map-detail-scrolled');
 
   await phone.press('Search this map');
