@@ -50,6 +50,16 @@ describe('places', () => {
     expect(getDrawnFeatures(overlay, 'place-pin')).toMatchObject([expected]);
   });
 
+  test.each([
+    ['a guide of 20 places', 12, Array(20).fill({...GATE, number: 1})],
+    ['a guide of 21 places', 40, Array(21).fill({...GATE, number: 1})],
+    ['unnumbered pins', 40, [GATE, WELL]],
+  ])('clusters %s within %i pixels', (_, expectedRadius, pins) => {
+    const {cluster} = buildPlacesOverlay({pins, color: 'teal', scheme});
+
+    expect(cluster.radius).toBe(expectedRadius);
+  });
+
   test('stands a pin on the top edge of its square', () => {
     const [west, , east, north] = getSquareBounds(getSquareAt(GATE));
 

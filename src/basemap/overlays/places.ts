@@ -24,7 +24,10 @@ const PLACES_OVERLAY_ID = 'places';
 /** A cluster can hold every place of a map. */
 export const MAX_CLUSTER_SIZE = 2000;
 
-const CLUSTER_OPTIONS = {radius: 40, maxZoom: 17};
+const CLUSTER_RADIUS = 40;
+const CLUSTER_MAX_ZOOM = 17;
+const SHORT_GUIDE_CLUSTER_RADIUS = 12;
+const MAX_SHORT_GUIDE_PLACE_COUNT = 20;
 const IS_CLUSTER: ExpressionSpecification = ['has', 'point_count'];
 
 export interface PlacePin extends LatLon {
@@ -58,6 +61,17 @@ function createPlaceFeature(pin: PlacePin, color: MapColorName) {
   });
 }
 
+function hasNumbers(pins: readonly PlacePin[]): boolean {
+  return pins.some(pin => pin.number !== undefined);
+}
+
+/** A short guide shows every number, and clusters only pins that would hide each other. */
+function getClusterRadius(pins: readonly PlacePin[]): number {
+  return pins.length <= MAX_SHORT_GUIDE_PLACE_COUNT && hasNumbers(pins)
+    ? SHORT_GUIDE_CLUSTER_RADIUS
+    : CLUSTER_RADIUS;
+}
+
 function buildClusterLayers({pins, color}: PlacesOptions): OverlayLayer[] {
   const getRadius = (base: number): ExpressionSpecification => [
     'step',
@@ -69,7 +83,7 @@ function buildClusterLayers({pins, color}: PlacesOptions): OverlayLayer[] {
     base + 5,
   ];
   // Among numbered pins, a bare count would read as a place's number.
-  const countPrefix = pins.some(pin => pin.number !== undefined) ? '+' : '';
+  const countPrefix = hasNumbers(pins) ? '+' : '';
   return [
     {
       id: 'place-cluster-halo',
@@ -146,7 +160,7 @@ export function buildPlacesOverlay(options: PlacesOptions): MapOverlay {
     id: PLACES_OVERLAY_ID,
     slot: 'pins',
     isPressable: true,
-    cluster: CLUSTER_OPTIONS,
+    cluster: {radius: getClusterRadius(pins), maxZoom: CLUSTER_MAX_ZOOM},
     data: createFeatureCollection(
       pins.map(pin => createPlaceFeature(pin, color)),
     ),

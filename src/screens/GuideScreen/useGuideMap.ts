@@ -8,10 +8,6 @@ import {useTheme} from '@/hooks/useTheme';
 
 import type {GuideContent} from './types';
 
-// A short guide shows every number, and clusters only pins that would hide each other.
-const SHORT_GUIDE_CLUSTERING = {radius: 12, maxZoom: 17};
-const MAX_SHORT_GUIDE_PLACE_COUNT = 20;
-
 /** The extent of `guide`, and MapCanvas props that draw its numbered pins. */
 export function useGuideMap(guide: GuideContent, selectedId?: string) {
   const {title, colour, places} = guide;
@@ -24,15 +20,7 @@ export function useGuideMap(guide: GuideContent, selectedId?: string) {
   const mapSource = useMapSource(getBboxCenter(bbox));
   const overlay = useMemo(() => {
     const pins = places.map((place, index) => ({...place, number: index + 1}));
-    const placesOverlay = buildPlacesOverlay({
-      pins,
-      color: colour,
-      scheme,
-      selectedId,
-    });
-    return pins.length <= MAX_SHORT_GUIDE_PLACE_COUNT
-      ? {...placesOverlay, cluster: SHORT_GUIDE_CLUSTERING}
-      : placesOverlay;
+    return buildPlacesOverlay({pins, color: colour, scheme, selectedId});
   }, [places, colour, scheme, selectedId]);
 
   return {
