@@ -1,5 +1,6 @@
 :root {
-  --map-height: 46svh;
+  /* The header, the three map buttons and the attribution need 276px. */
+  --map-height: clamp(46svh, 276px, 50svh);
   --sidebar-width: clamp(360px, 34vw, 460px);
 }
 
@@ -146,6 +147,14 @@
     .site-header {
       position: absolute;
     }
+  }
+}
+
+/* The map is too short for the zoom buttons, and pinching still zooms. */
+@media (max-width: 639.9px) and (max-height: 551.9px) {
+  #map-zoom-in,
+  #map-zoom-out {
+    display: none;
   }
 }
 
