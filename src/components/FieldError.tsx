@@ -1,16 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
+
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 export function FieldError({message}: {message: string | undefined}) {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

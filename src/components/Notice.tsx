@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import {View} from 'react-native';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 import {Button} from './Button';
@@ -32,6 +33,7 @@ export function Notice({
   action,
   className,
 }: Props) {
+  useAnnouncement(variant === 'danger' ? message : undefined);
   return (
     <View
       role={variant === 'danger' ? 'alert' : 'status'}

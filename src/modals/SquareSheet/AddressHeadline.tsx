@@ -7,6 +7,7 @@ import {CopyAddressButton} from '@/components/place/CopyAddressButton';
 import {NearestStreet} from '@/components/place/NearestStreet';
 import {Tag} from '@/components/Tag';
 import {Touchable} from '@/components/Touchable';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {encodeSquareCode, formatShortAddress, getSquareAddress} from '@/square';
 import {GUTTER} from '@/theme/tokens';
@@ -41,6 +42,8 @@ export function AddressHeadline({
       (formatShortAddress(address).length * CHARACTER_WIDTH_EM),
   );
 
+  useAnnouncement(formatShortAddress(address));
+
   function openSpokenAddress() {
     navigation.navigate('SpokenAddress', {
       squareCode: encodeSquareCode(square),
@@ -58,9 +61,9 @@ export function AddressHeadline({
           <AddressText
             address={address}
             variant="title"
-            aria-live="polite"
+
             numberOfLines={1}
-            adjustsFontSizeToFit
+
             allowFontScaling={false}
             style={{fontSize}}
           />

@@ -13,6 +13,7 @@ import {View} from 'react-native';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 export type DateRange = Required<CalendarActiveDateRange>;
@@ -40,10 +41,12 @@ export function DatePicker({initialDate, range, minDate, onSelect}: Props) {
     getCalendarDayFormat: date => moment(date).format('D'),
   });
 
+  useAnnouncement(calendarRowMonth);
+
   return (
     <View className="px-1.5">
       <View className="flex-row items-center gap-2 px-3.5 pb-3">
-        <Text aria-live="polite" variant="headline" className="flex-1">
+        <Text variant="headline" className="flex-1">
           {calendarRowMonth}
         </Text>
         <IconButton

@@ -1,11 +1,11 @@
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {ARROWS} from '@/components/place/NudgeArrows';
 import {Text} from '@/components/Text';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useFormatOffset} from '@/hooks/useFormatOffset';
 import {formatShortAddress, getSquareAddress, type Cell} from '@/square';
 import type {LatLon} from '@/types/geo';
@@ -43,9 +43,7 @@ export function CursorControls({state, origin, onMove, onChoose}: Props) {
   const {t} = useTranslation();
   const description = useCellDescription(state.cursor, origin);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(description);
-  }, [description]);
+  useAnnouncement(description);
 
   return (
     <View className="mx-3 mt-1 gap-2 border-t border-border pt-2">

@@ -6,6 +6,7 @@ import {ScrollView, View} from 'react-native';
 import type {GuidePlace} from '@/api/types';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {AddressHeadline} from '@/modals/SquareSheet/AddressHeadline';
 import {getSquareAt} from '@/square';
 
@@ -24,6 +25,8 @@ export function PlacePanel({guide, place, onSelect}: Props) {
   const previousPlace = guide.places[index - 1];
   const nextPlace = guide.places[index + 1];
 
+  useAnnouncement(place.name);
+
   return (
     <>
       <View className="flex-row items-center gap-1.5 px-gutter">
@@ -31,7 +34,7 @@ export function PlacePanel({guide, place, onSelect}: Props) {
         <View className="flex-1 px-1.5">
           <Text
             role="heading"
-            aria-live="polite"
+
             variant="headline"
             numberOfLines={2}>
             {place.name}

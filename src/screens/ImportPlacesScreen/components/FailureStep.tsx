@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {Tag} from '@/components/Tag';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useFileErrorMessage} from '@/hooks/useFileErrorMessage';
 
 import {ImportFrame} from './ImportFrame';
@@ -20,6 +21,7 @@ interface Props {
 export function FailureStep({fileName, error, onPickFile}: Props) {
   const {t} = useTranslation();
   const getErrorMessage = useFileErrorMessage();
+  useAnnouncement(t('files.errorTitle'));
   return (
     <ImportFrame
       footer={

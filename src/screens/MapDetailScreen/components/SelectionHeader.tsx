@@ -5,6 +5,7 @@ import type {Place} from '@/api/types';
 import {Button} from '@/components/Button';
 import {DismissButton} from '@/components/ScreenHeader';
 import {Text} from '@/components/Text';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 
 import {TopBar} from './TopBar';
 import type {PlaceSelection} from '../usePlaceSelection';
@@ -18,17 +19,19 @@ export function SelectionHeader({selection, listedPlaces}: Props) {
   const {selectedPlaces, selectPlaces, endSelection} = selection;
   const {t} = useTranslation();
   const areAllSelected = selectedPlaces.length === listedPlaces.length;
+  const title = t('maps.selection.count', {count: selectedPlaces.length});
+  useAnnouncement(title);
   return (
     <TopBar>
       <View className="min-h-14 flex-row items-center gap-2 pl-2.5 pr-gutter">
         <DismissButton kind="close" onPress={endSelection} />
         <Text
           role="heading"
-          aria-live="polite"
+
           variant="headline"
           numberOfLines={1}
           className="flex-1">
-          {t('maps.selection.count', {count: selectedPlaces.length})}
+          {title}
         </Text>
         <Button
           variant="plain"

@@ -15,7 +15,7 @@ export function SpokenPart({text}: {text: string}) {
         variant="title"
         tone="onBrand"
         numberOfLines={1}
-        adjustsFontSizeToFit
+
         allowFontScaling={false}
         style={{fontSize, lineHeight: fontSize * 1.25}}>
         {text}

@@ -17,9 +17,7 @@ export function PanelHeading({children, onCancel}: Props) {
   const navigation = useAppNavigation();
   return (
     <View className="flex-row items-center gap-3">
-      <View aria-live="polite" className="flex-1">
-        {children}
-      </View>
+      <View className="flex-1">{children}</View>
       <IconButton
         icon={X}
         variant="filled"

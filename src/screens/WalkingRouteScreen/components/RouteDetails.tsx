@@ -6,6 +6,7 @@ import {Icon} from '@/components/Icon';
 import {Spinner} from '@/components/Spinner';
 import {Text} from '@/components/Text';
 import {getBearing} from '@/geo';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useFormatDistance} from '@/hooks/useFormatDistance';
 import {useFormatOffset} from '@/hooks/useFormatOffset';
 import type {Route} from '@/routing';
@@ -81,12 +82,15 @@ export function RouteDetails({startState, plan, destination}: Props) {
 function RouteSummary({route}: {route: Route}) {
   const {t} = useTranslation();
   const formatDistance = useFormatDistance();
+  const duration = t('route.minutes', {minutes: route.minutes});
+  const distance = formatDistance(route.distanceM);
+  useAnnouncement(`${duration}, ${distance}`);
   return (
     <View className="flex-row flex-wrap items-baseline gap-x-2.5">
       <Text role="heading" variant="title">
-        {t('route.minutes', {minutes: route.minutes})}
+        {duration}
       </Text>
-      <Text tone="muted">{formatDistance(route.distanceM)}</Text>
+      <Text tone="muted">{distance}</Text>
     </View>
   );
 }
@@ -94,6 +98,8 @@ function RouteSummary({route}: {route: Route}) {
 function StraightLineSummary({from, to}: {from: LatLon; to: LatLon}) {
   const {t} = useTranslation();
   const formatOffset = useFormatOffset();
+  const offset = formatOffset(from, to);
+  useAnnouncement(`${offset}, ${t('route.straightLine')}`);
   return (
     <View className="flex-row items-center gap-3">
       <View
@@ -103,7 +109,7 @@ function StraightLineSummary({from, to}: {from: LatLon; to: LatLon}) {
       </View>
       <View className="flex-1">
         <Text role="heading" variant="heading">
-          {formatOffset(from, to)}
+          {offset}
         </Text>
         <Text variant="detail" tone="muted">
           {t('route.straightLine')}

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Text} from '@/components/Text';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useBackButton} from '@/hooks/useBackButton';
 
 import {PanelHeading} from './PanelHeading';
@@ -22,6 +23,7 @@ export function StartChooser({startState, onList}: Props) {
   const isFocused = useIsFocused();
   const {start, canLocate, isLocating, startAtDevice} = startState;
   const keepStart = () => startState.setIsChanging(false);
+  useAnnouncement(t('route.choose.title'));
   useBackButton(keepStart, start !== null && isFocused);
 
   return (
