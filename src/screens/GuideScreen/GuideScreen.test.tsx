@@ -134,12 +134,13 @@ describe('a place', () => {
     expect(screen.getByText('Move one square')).toBeVisible();
   });
 
-  test('opens in Walk here, which offers the maps app outside an event', async () => {
+  test('becomes the destination of a walk', async () => {
     await openPondBench();
 
     await press('Walk here');
 
-    expect(screen.getByText(/your maps app can lead you/)).toBeVisible();
+    expect(screen.getByLabelText('Map of the walk')).toBeVisible();
+    expect(screen.getAllByText(/Pond bench/)[0]).toBeVisible();
   });
 
   test('is saved as private, with its note', async () => {
