@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
 import type {Place} from '@/api/types';
+import {useOpenInMaps} from '@/components/useOpenInMaps';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
-import {useServices} from '@/hooks/useServices';
 import {useAccount} from '@/hooks/useSession';
 
 import {useDeletePlaces} from './useDeletePlaces';
@@ -14,7 +14,7 @@ import {useShowMenu} from './useShowMenu';
 export function usePlaceMenu(): (place: Place, onDeleted: () => void) => void {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {share} = useServices();
+  const openInMaps = useOpenInMaps();
   const account = useAccount();
   const showMenu = useShowMenu();
   const deletePlaces = useDeletePlaces();
@@ -25,7 +25,7 @@ export function usePlaceMenu(): (place: Place, onDeleted: () => void) => void {
       {
         icon: ExternalLink,
         label: t('square.openInMaps'),
-        onPress: () => share.openInMaps({lat, lon}, name),
+        onPress: () => openInMaps({lat, lon}, name),
       },
       isOwn && {
         icon: Move,

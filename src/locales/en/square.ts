@@ -7,6 +7,7 @@ export const square = {
   sayIt: 'Say it',
   sayItHint: 'Shows the address in large type, spelt out',
   openInMaps: 'Open in maps',
+  noMapsApp: 'This phone has no maps app to open.',
   ping: 'Ping',
   walkHere: 'Walk here',
   nudge: {

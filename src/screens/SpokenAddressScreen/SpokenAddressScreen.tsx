@@ -9,6 +9,7 @@ import {CopyAddressButton} from '@/components/place/CopyAddressButton';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {showToast} from '@/components/showToast';
 import {Text} from '@/components/Text';
+import {useOpenInMaps} from '@/components/useOpenInMaps';
 import {useServices} from '@/hooks/useServices';
 import {useSquareOfCode} from '@/hooks/useSquareOfCode';
 import {formatCoordinates} from '@/links';
@@ -25,7 +26,8 @@ import {SpokenPart} from './components/SpokenPart';
 export function SpokenAddressScreen({route}: ScreenProps<'SpokenAddress'>) {
   const {squareCode, name} = route.params;
   const {t} = useTranslation();
-  const {clipboard, share} = useServices();
+  const {clipboard} = useServices();
+  const openInMaps = useOpenInMaps();
   const square = useSquareOfCode(squareCode);
   const address = getSquareAddress(square);
   const center = getSquareCenter(square);
@@ -47,7 +49,7 @@ export function SpokenAddressScreen({route}: ScreenProps<'SpokenAddress'>) {
           icon={ExternalLink}
           label={t('square.openInMaps')}
           onPress={() =>
-            share.openInMaps(center, name ?? formatShortAddress(address))
+            openInMaps(center, name ?? formatShortAddress(address))
           }
         />
       }>

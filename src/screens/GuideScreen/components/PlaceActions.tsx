@@ -11,8 +11,8 @@ import {View} from 'react-native';
 import type {Guide, GuidePlace} from '@/api/types';
 import {mapCenterAtom} from '@/atoms/mapCenter';
 import {ActionTile} from '@/components/ActionTile';
+import {useOpenInMaps} from '@/components/useOpenInMaps';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
-import {useServices} from '@/hooks/useServices';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
 import {useSaveGuidePlaces} from '@/modals/guides/useSaveGuidePlaces';
 import {useShare} from '@/modals/share/useShare';
@@ -27,7 +27,7 @@ interface Props {
 export function PlaceActions({guide, place}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {share} = useServices();
+  const openInMaps = useOpenInMaps();
   const mapCenter = useAtomValue(mapCenterAtom);
   const {showSquare} = useShowOnMap();
   const {savePlace} = useSaveGuidePlaces(guide);
@@ -54,7 +54,7 @@ export function PlaceActions({guide, place}: Props) {
       {
         icon: ExternalLink,
         label: t('square.openInMaps'),
-        onPress: () => share.openInMaps(position, name),
+        onPress: () => openInMaps(position, name),
       },
     ]);
   }

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
-import {useServices} from '@/hooks/useServices';
+import {useOpenInMaps} from '@/components/useOpenInMaps';
 import {formatShortAddress, getSquareAddress, getSquareCenter} from '@/square';
 
 import type {Destination} from '../types';
@@ -19,7 +19,7 @@ interface Props {
 /** Says why there is no route, and hands the destination to the phone's maps app. */
 export function MapsAppFallback({problem, destination: {square, name}}: Props) {
   const {t} = useTranslation();
-  const {share} = useServices();
+  const openInMaps = useOpenInMaps();
   const label = name ?? formatShortAddress(getSquareAddress(square));
   const message = t(`route.problem.${problem}`);
   return (
@@ -34,7 +34,7 @@ export function MapsAppFallback({problem, destination: {square, name}}: Props) {
       <Button
         icon={ExternalLink}
         label={t('square.openInMaps')}
-        onPress={() => share.openInMaps(getSquareCenter(square), label)}
+        onPress={() => openInMaps(getSquareCenter(square), label)}
       />
     </>
   );
