@@ -70,6 +70,7 @@ export function GuidesScreen({navigation, route}: ScreenProps<'Guides'>) {
         data={guides}
         keyExtractor={guide => guide.slug}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{disabled: true}}
         onEndReached={loadNextPage}
         ListHeaderComponent={
