@@ -46,6 +46,9 @@ test.each([
   'Meet at 51°30\'28.9"N 0°07\'41.0"W at 10',
   'Cache at N 51° 30.482 W 000° 07.684 today',
   '51.508039, -0.128069 East gate',
+  '51.508039 North, 0.128069 West by the lions',
+  '51.508039 n 0.128069 w by the lions',
+  '51°30\'28.9"N 0°07\'41.0"W 51.508039, -0.128069',
 ])('reads %j', text => {
   expect(parseCoordinates(text)).toEqual(
     approximatePosition(51.508039, -0.128069),
@@ -58,6 +61,7 @@ test.each([
   ['60.1738, 24.9455 West gate', 60.1738, 24.9455],
   ['Car park south 60.1738, 24.9455', 60.1738, 24.9455],
   ['Gate E 60.1738, 24.9455', 60.1738, 24.9455],
+  ['Cache 12 N 51° 30.482 W 000° 07.684', 51.508033, -0.128067],
   ['51.5, -0.1', 51.5, -0.1],
   ['51, 0', 51, 0],
 ])('reads %j as %d, %d', (text, lat, lon) => {

@@ -9,6 +9,8 @@ const ANGLE = `[+-]?\\d{1,3}(?:\\.\\d+|[° :]+\\d{1,2}(?:\\.\\d+|[' :]+${NUMBER}
 /** Inside other text, only an angle with a degree sign or three decimals counts. */
 const DISTINCT_ANGLE = `[+-]?\\d{1,3}(?:\\.\\d{3,}°?|\\.\\d+°|° ?${NUMBER}(?:'(?: ?${NUMBER}"?)?)?)`;
 const SEPARATOR = '(?:[ ,;/|]+|(?=[+-])|(?<=[NSEW])|(?=[NSEW]))';
+/** A letter that follows an angle belongs to it, not to the next one. */
+const NOT_AFTER_ANGLE = `(?<!(?:\\d[°'"]|\\.\\d{3,9}) ?)`;
 
 const LATITUDE_LABEL = new RegExp(
   `\\blat(?:itude)?[ "':=.]*(${ANGLE}(?: ?[NS]\\b)?)`,
@@ -21,6 +23,9 @@ const LONGITUDE_LABEL = new RegExp(
 /** Not when another word follows: in `60.1738, 24.9455 west gate`, `west` is no hemisphere. */
 const HEMISPHERE_WORD =
   /(?<![a-z]'?)(?:north|south|east|west|[nsew])(?!\W*[a-z])/gi;
+/** Once the latitude has a hemisphere, the word after the longitude is one too. */
+const HEMISPHERE_PAIR =
+  /(\d[ °'"]*)(north|south|[ns])([ ,;/]+\d[\d .°'":]*)(east|west|[ew])\b/i;
 const WKT_POINT = /\bPOINT ?\( ?([\d.-]+) ([\d.-]+) ?\)/i;
 
 function getSuffixedPair(angle: string): string {
@@ -36,7 +41,7 @@ const PAIR_PATTERNS = [
   ),
   ...[
     // Both letters are required here: in `Gate S 60.1738, 24.9455`, `S` is no hemisphere.
-    `([NS] ?${DISTINCT_ANGLE})${SEPARATOR}([EW] ?${DISTINCT_ANGLE})`,
+    `${NOT_AFTER_ANGLE}([NS] ?${DISTINCT_ANGLE})${SEPARATOR}([EW] ?${DISTINCT_ANGLE})`,
     `(${ANGLE} ?[NS])${SEPARATOR}(${ANGLE} ?[EW])`,
     getSuffixedPair(DISTINCT_ANGLE),
   ].map(pair => new RegExp(`(?<![\\w.'°+-])${pair}(?![\\w°]|\\.\\d)`)),
@@ -58,6 +63,10 @@ function normalizeSymbols(input: string): string {
   return hasDecimalPoint ? text : text.replace(/(\d),(\d+)/g, '$1.$2');
 }
 
+function getHemisphereLetter(word: string): string {
+  return word.charAt(0).toUpperCase();
+}
+
 /** Rewrites labelled values, WKT and spelled-out hemispheres as a plain pair without brackets. */
 function normalizeLayout(text: string): string {
   const lat = LATITUDE_LABEL.exec(text)?.[1] ?? WKT_POINT.exec(text)?.[2];
@@ -66,7 +75,15 @@ function normalizeLayout(text: string): string {
     return `${lat}, ${lon}`;
   }
   return text
-    .replace(HEMISPHERE_WORD, word => word.charAt(0).toUpperCase())
+    .replace(
+      HEMISPHERE_PAIR,
+      (_, latEnd, latWord, lonText, lonWord) =>
+        latEnd +
+        getHemisphereLetter(latWord) +
+        lonText +
+        getHemisphereLetter(lonWord),
+    )
+    .replace(HEMISPHERE_WORD, getHemisphereLetter)
     .replace(/^[ ([{<"']+|[ )\]}>.,;/]{1,4}$/g, '');
 }
 

@@ -25,7 +25,12 @@ const AREA_CODE =
   /^(?!(?:at|in) [1-9])[a-z][ .]?[a-z][\s.-]*[\do] ?[\do] ?[\do](?![a-z\d])/i;
 /** A letter or digit of most scripts, but no emoji. */
 const ALPHANUMERIC = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]/i;
-const NUMBER_LABEL = 'number';
+const NUMBER_LABEL = /^(?:number|no)$/;
+/** The app shows an area code as `Area XU093`, so people read it out that way. */
+const AREA_LABEL = /^area(?: code)?\W+/i;
+const SPOKEN_DOT = / dot(?= )/gi;
+/** `·`, or the dots of `word.word.27`, which no street address has. */
+const ADDRESS_SEPARATORS = /·|[a-z]\.[a-z]+\.\d/i;
 
 function tokenize(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN), match => ({
@@ -46,7 +51,9 @@ function readWord(token: Token | undefined): string | null {
 
 /** Reads the number at `tokens[index]`, skipping the label of `number 27`. */
 function readNumber(tokens: Token[], index: number) {
-  const start = tokens[index]?.text === NUMBER_LABEL ? index + 1 : index;
+  const start = NUMBER_LABEL.test(tokens[index]?.text ?? '')
+    ? index + 1
+    : index;
   const number = parseSpokenNumber(
     tokens[start]?.text,
     tokens[start + 1]?.text,
@@ -59,11 +66,16 @@ function readNumber(tokens: Token[], index: number) {
   );
 }
 
+function readAreaCode(suffix: string): string | undefined {
+  const [areaCode] = AREA_CODE.exec(suffix.replace(AREA_LABEL, '')) ?? [];
+  return areaCode?.replace(/\W/g, '').toUpperCase().replace(/O/g, '0');
+}
+
 function readSuffix(text: string, startIndex: number) {
   const suffix = text.slice(startIndex).replace(LEADING_PUNCTUATION, '');
-  const areaCode = AREA_CODE.exec(suffix)?.[0].replace(/\W/g, '').toUpperCase();
+  const areaCode = readAreaCode(suffix);
   if (areaCode) {
-    return {areaCode: areaCode.replace(/O/g, '0'), placeName: null};
+    return {areaCode, placeName: null};
   }
   const placeName = suffix.replace(/^(?:in|near|at) |[()[\]]/gi, '').trim();
   return {
@@ -116,10 +128,10 @@ export function countKnownWords({firstWord, secondWord}: TypedAddress): number {
 
 /**
  * Returns every reading of `input`. A full address can be anywhere in it, as in a link or a
- * message, and so can a short address written with `·`. Any other address must start it.
+ * message, and so can a short address written with `·` or dots. Any other address must start it.
  */
 export function parseTypedAddresses(input: string): TypedAddress[] {
-  const text = normalizePastedText(input);
+  const text = normalizePastedText(input).replace(SPOKEN_DOT, '');
   const tokens = tokenize(text);
 
   const candidates = tokens.flatMap(
@@ -134,7 +146,7 @@ export function parseTypedAddresses(input: string): TypedAddress[] {
   const shortAddress = candidates.find(
     address => countKnownWords(address) === 2,
   );
-  if (shortAddress && text.includes('·')) {
+  if (shortAddress && ADDRESS_SEPARATORS.test(text)) {
     return [shortAddress];
   }
   const leadingAddress = readCompleteAddress(text, tokens, 0);

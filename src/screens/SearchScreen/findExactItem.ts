@@ -3,6 +3,7 @@ import intersection from 'lodash/intersection';
 import xor from 'lodash/xor';
 
 import {normalizeText} from '@/search';
+import {isSameSquare} from '@/square';
 
 import type {SearchItem} from './searchItems';
 
@@ -33,6 +34,18 @@ function hasEveryWord(item: SearchItem, text: string): boolean {
   );
 }
 
+/** Undefined beside a suggestion or a saved place elsewhere, which the user may have meant. */
+function findUnambiguousSquare(items: SearchItem[]): SearchItem | undefined {
+  const exact = items.find(item => item.kind === 'square' && item.isExact);
+  const isUnambiguous =
+    exact &&
+    items.every(
+      ({kind, square}) =>
+        kind === 'gazetteer' || isSameSquare(square, exact.square),
+    );
+  return isUnambiguous ? exact : undefined;
+}
+
 /** The item that `text` identifies by its full name, address or coordinates. */
 export function findExactItem(
   items: SearchItem[],
@@ -40,7 +53,7 @@ export function findExactItem(
 ): SearchItem | undefined {
   return (
     items.find(item => isSameName(item.name, text)) ??
-    items.find(item => item.kind === 'square' && item.isExact)
+    findUnambiguousSquare(items)
   );
 }
 

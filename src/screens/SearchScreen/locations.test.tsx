@@ -77,6 +77,15 @@ describe('square addresses', () => {
     expect(getSelectedSquareCode()).toBe(YARD_CODE);
   });
 
+  test('keeps "Did you mean" on screen when the search key is pressed', async () => {
+    await renderSearch();
+    await searchText('stealthy audacious 87');
+
+    await pressSearchKey();
+
+    expect(screen.getByText('Did you mean')).toBeVisible();
+  });
+
   test.each(['stealthy audacius 88', 'stealthy ? 88'])(
     'does not open the inexact match of %p with the search key',
     async text => {
