@@ -6,11 +6,11 @@ import {removeInvalidCharacters} from './text';
 /** Column headers and property keys, without case, accents or separators. The best of each kind is first. */
 // prettier-ignore
 const SYNONYMS = {
-  name: ['name', 'title', 'placename', 'businessname', 'label', 'place', 'spot', 'venue', 'site', 'poi', 'waypoint', 'nom', 'nombre', 'nome', 'naam', 'namn', 'nimi', 'titel'],
-  note: ['note', 'notes', 'description', 'desc', 'comment', 'comments', 'cmt', 'details', 'info', 'remark', 'remarks', 'memo', 'reviewtextpublished', 'notiz', 'beschreibung', 'descripcion', 'kuvaus'],
+  name: ['name', 'title', 'placename', 'businessname', 'label', 'place', 'spot', 'venue', 'site', 'poi', 'waypoint', 'entrance', 'stall', 'customer', 'nom', 'nombre', 'nome', 'naam', 'namn', 'nimi', 'titel'],
+  note: ['note', 'notes', 'description', 'desc', 'comment', 'comments', 'cmt', 'details', 'info', 'remark', 'remarks', 'memo', 'instructions', 'directions', 'reviewtextpublished', 'notiz', 'beschreibung', 'descripcion', 'kuvaus'],
   category: ['category', 'type', 'kind', 'amenity', 'symbol', 'sym', 'markersymbol', 'folder'],
-  lat: ['latitude', 'lat', 'latitud', 'latitudine', 'breite', 'breitengrad', 'leveysaste'],
-  lon: ['longitude', 'lon', 'lng', 'long', 'longitud', 'longitudine', 'lange', 'langengrad', 'pituusaste'],
+  lat: ['latitude', 'lat', 'lattitude', 'latitud', 'latitudine', 'breite', 'breitengrad', 'leveysaste'],
+  lon: ['longitude', 'lon', 'lng', 'long', 'longtitude', 'longitud', 'longitudine', 'lange', 'langengrad', 'pituusaste'],
   square: ['squareaddress', 'squarecode', 'square'],
   coordinates: ['coordinates', 'coordinate', 'coords', 'position', 'gps', 'geolocation', 'wkt', 'geometry'],
   link: ['googlemapsurl', 'url', 'link'],

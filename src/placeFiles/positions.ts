@@ -11,7 +11,8 @@ const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const ANGLE =
   /^[NSEW+\u2010-\u2015\u2212－-]?[\d０-９\s.．:°º˚'′’"″”]+[NSEW]?$/i;
 /** Matches normalized text, so any separator and letter case will do. */
-const FULL_ADDRESS = /\b([a-z]+) ([a-z]+) (\d\d?) (?:area )?([a-z]{2}\d{3})\b/;
+const FULL_ADDRESS =
+  /\b([a-z]+) ([a-z]+) 0?(\d\d?) (?:area )?([a-z]{2} ?\d{3})\b/;
 /** Allows for a spreadsheet that rounds coordinates to four decimals. */
 const MAX_ADDRESS_OFFSET_M = 15;
 /** Longer than any map link. It bounds the time that the patterns can take. */
@@ -21,7 +22,8 @@ const INVALID_POSITION = {lat: NaN, lon: NaN};
 /** The center of the square whose full address is in `text`. */
 export function parseFullAddress(text: string): LatLon | null {
   const parts = FULL_ADDRESS.exec(normalizeText(text));
-  const square = parts && decodeSquareCode(parts.slice(1).join('.'));
+  const square =
+    parts && decodeSquareCode(parts.slice(1).join('.').replace(' ', ''));
   return square && getSquareCenter(square);
 }
 

@@ -32,6 +32,9 @@ test.each([
   ['x and y', 'X,Y,Name\n-0.125,51.5,Gate'],
   ['the name under Location', 'Location,Lat,Long\nGate,51.5,-0.125'],
   ['hemisphere letters', 'name,lat,lon\nGate,51.5 N,0.125 W'],
+  ['hemispheres in the header', 'name,Lat (N),Lon (W)\nGate,51.5,0.125'],
+  ['a hemisphere and a sign', 'name,Lat (N),Lon (W)\nGate,51.5,-0.125'],
+  ['hemisphere columns', 'name,lat,N/S,lon,E/W\nGate,51.5,N,0.125,W'],
   ['degrees, minutes and seconds', 'name;lat;lon\nGate;51°30′0″N;0°7′30″W'],
   ['a Unicode minus sign', 'name,lat,lon\nGate,51.5,−0.125'],
   ['full-width digits', 'name,lat,lon\nGate,５１．５,－０．１２５'],
@@ -69,6 +72,10 @@ describe('square addresses', () => {
   test.each([
     ['under a known header', `name,square\nGate,${SQUARE_CODE}`],
     ['under Address', 'Name,Address\nGate,River · Lantern · 27 · xu093'],
+    [
+      'with a space in the area code',
+      'name,square\nGate,river lantern 27 (XU 093)',
+    ],
     ['under any header', `Name;Where\nGate;${SQUARE_CODE}`],
     ['without a header', `${SQUARE_CODE}\tGate`],
   ])('are read %s', (_, text) => {

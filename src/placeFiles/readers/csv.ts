@@ -9,6 +9,9 @@ import {addFeature} from './geoJson';
 import {parseWkt} from './wkt';
 
 const INTEGER = /^\s*-?\d+$/;
+const UNSIGNED_DECIMAL = /^\s*\d[\d.,]*\s*$/;
+const NEGATIVE_HEMISPHERE_TITLE = /[ _([°](?:s|south|w|west)[)\]]?$/i;
+const HEMISPHERE_COLUMN_TITLE = /^(?:n\W?s|e\W?w)$/i;
 
 /** The columns of `kind`, best first. */
 function findColumns(header: string[], kind: FieldKind) {
@@ -44,10 +47,21 @@ function hasShiftedCells(
   );
 }
 
+/** Whether a title such as `Longitude (W)`, or an `E/W` column after it, negates a cell. */
+function isNegated(cells: string[], titles: string[], index: number): boolean {
+  return (
+    UNSIGNED_DECIMAL.test(cells[index] ?? '') &&
+    (HEMISPHERE_COLUMN_TITLE.test(titles[index + 1] ?? '')
+      ? /[sw]/i.test(cells[index + 1]?.trim()[0] ?? '')
+      : NEGATIVE_HEMISPHERE_TITLE.test(titles[index] ?? ''))
+  );
+}
+
 export function readCsv(text: string): FileContent {
   const {delimiter, header, dataRowIndex} = findCsvLayout(text);
   checkPositionColumns(header);
   const latIndex = findColumns(header, 'lat')[0]?.index ?? -1;
+  const lonIndex = findColumns(header, 'lon')[0]?.index ?? -1;
   const geometryIndex = findColumns(header, 'coordinates')[0]?.index ?? -1;
 
   const {data: rows, errors} = parseRows(text, delimiter);
@@ -76,6 +90,11 @@ export function readCsv(text: string): FileContent {
         `Row ${rowIndex + 1} has ${cells.length} cells but the header has ${titles.length} columns; a value may hold an unquoted delimiter or decimal comma`,
         {rowNumber: rowIndex + 1},
       );
+    }
+    for (const index of [latIndex, lonIndex]) {
+      if (isNegated(cells, titles, index)) {
+        cells[index] = `-${cells[index]?.trim()}`;
+      }
     }
     const properties: Properties = cells.map((cell, index) => [
       titles[index] ?? '',
