@@ -57,6 +57,16 @@ export async function press(name: string | RegExp, role = 'button') {
   await advanceTime();
 }
 
+/** Both presses arrive before the next render, as on a busy phone. */
+export async function pressTwice(name: string | RegExp) {
+  const button = await screen.findByRole('button', {name});
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime();
+}
+
 export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime();

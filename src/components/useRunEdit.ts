@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useRef} from 'react';
 
 import {ApiError} from '@/api/ApiError';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
@@ -21,4 +21,21 @@ export function useRunEdit(): (edit: () => void) => void {
     },
     [getErrorMessage],
   );
+}
+
+/**
+ * For the edit that closes a form. Once it has succeeded, later calls do
+ * nothing, because a second tap can arrive before the form is gone.
+ */
+export function useRunEditOnce(): (edit: () => void) => void {
+  const runEdit = useRunEdit();
+  const hasSucceededRef = useRef(false);
+  return edit => {
+    if (!hasSucceededRef.current) {
+      runEdit(() => {
+        edit();
+        hasSucceededRef.current = true;
+      });
+    }
+  };
 }

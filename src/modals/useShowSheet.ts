@@ -1,4 +1,4 @@
-import {useSetAtom} from 'jotai';
+import {useSetAtom, useStore} from 'jotai';
 import {useCallback, type ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {v4 as createUuid} from 'uuid';
@@ -15,10 +15,16 @@ type ShowSheet = <Result = void>(
  * argument of `close`, or with undefined when the user dismisses the sheet.
  */
 export function useShowSheet(): ShowSheet {
+  const atomStore = useStore();
   const setOpenSheets = useSetAtom(openSheetsAtom);
   return useCallback<ShowSheet>(
     (label, renderContent) =>
       new Promise(resolve => {
+        // A double tap asks for the same sheet twice.
+        if (atomStore.get(openSheetsAtom).at(-1)?.label === label) {
+          resolve(undefined);
+          return;
+        }
         const id = createUuid();
         const close: Parameters<typeof renderContent>[0] = result => {
           setOpenSheets(sheets => sheets.filter(sheet => sheet.id !== id));
@@ -31,6 +37,6 @@ export function useShowSheet(): ShowSheet {
           {id, label, content, dismiss: () => close()},
         ]);
       }),
-    [setOpenSheets],
+    [atomStore, setOpenSheets],
   );
 }

@@ -1,7 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '@test/fakes/createFakeServices';
-import {advanceTime, renderApp} from '@test/renderApp';
+import {fakeMap} from '@test/fakes/FakeMapView';
+import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
 
 const SQUARE_LINK = 'https://squarely.test/s/river.lantern.27.XU093';
@@ -49,4 +50,30 @@ test('keeps a link through sign-in and a restart', async () => {
   await renderApp({server, services, account: server.addUser()});
 
   expect(await screen.findByText('river · lantern · 27')).toBeVisible();
+});
+
+describe('a square link over a form with typed text', () => {
+  beforeEach(async () => {
+    const {incomingLinks} = await renderApp({
+      server,
+      account: server.addUser(),
+    });
+    fakeMap.pressGround({lat: 60.17495, lon: 24.94612});
+    await press('Save');
+    await fillField('Name', 'Yard door');
+    act(() => incomingLinks.openUrl(SQUARE_LINK));
+    await advanceTime();
+  });
+
+  test('leaves the text when the user keeps editing', async () => {
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Yard door');
+  });
+
+  test('opens when the user discards the text', async () => {
+    await press('Discard');
+
+    expect(screen.getByText('river · lantern · 27')).toBeVisible();
+  });
 });

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import type {PlaceMap} from '@/api/types';
 import {Button} from '@/components/Button';
-import {useRunEdit} from '@/components/useRunEdit';
+import {useRunEditOnce} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
 import type {MapDraft} from '@/sync';
 
@@ -20,7 +20,7 @@ interface Props {
 export function NewMapForm({initialDraft, onCreated, onBack}: Props) {
   const {t} = useTranslation();
   const {maps} = useSession();
-  const runEdit = useRunEdit();
+  const runEditOnce = useRunEditOnce();
   const {control, handleSubmit} = useMapForm(initialDraft);
 
   return (
@@ -38,7 +38,7 @@ export function NewMapForm({initialDraft, onCreated, onBack}: Props) {
           className="flex-1"
           label={t('maps.form.create')}
           onPress={handleSubmit(draft =>
-            runEdit(() => onCreated(maps.create(draft))),
+            runEditOnce(() => onCreated(maps.create(draft))),
           )}
         />
       </View>

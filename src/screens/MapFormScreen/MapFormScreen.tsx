@@ -9,7 +9,7 @@ import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {showToast} from '@/components/showToast';
-import {useRunEdit} from '@/components/useRunEdit';
+import {useRunEditOnce} from '@/components/useRunEdit';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useMap} from '@/hooks/useLocalStore';
 import {useSession} from '@/hooks/useSession';
@@ -32,7 +32,7 @@ function MapForm({map}: {map: PlaceMap | undefined}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {maps} = useSession();
-  const runEdit = useRunEdit();
+  const runEditOnce = useRunEditOnce();
   const activateMap = useActivateMap();
   const {control, formState, handleSubmit} = useMapForm(map);
   const {isDirty, dirtyFields} = formState;
@@ -62,7 +62,7 @@ function MapForm({map}: {map: PlaceMap | undefined}) {
       footer={
         <Button
           label={t(map ? 'maps.form.saveChanges' : 'maps.form.create')}
-          onPress={handleSubmit(draft => runEdit(() => saveMap(draft)))}
+          onPress={handleSubmit(draft => runEditOnce(() => saveMap(draft)))}
         />
       }>
       <View className="gap-5 px-gutter pt-3">

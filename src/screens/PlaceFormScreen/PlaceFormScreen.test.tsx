@@ -1,10 +1,16 @@
 import {screen} from '@testing-library/react-native';
 
 import {sendPlaceOperations} from '@/api/places';
-import type {Account} from '@/api/types';
+import type {Account, Visibility} from '@/api/types';
 import {encodeSquareCode, getNeighborSquare, getSquareAt} from '@/square';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  press,
+  pressTwice,
+  renderApp,
+} from '@test/renderApp';
 import {respond} from '@test/server/http';
 import {InMemoryServer} from '@test/server/InMemoryServer';
 
@@ -42,6 +48,15 @@ describe('a new place', () => {
     expect([...server.database.maps.values()]).toMatchObject([
       {title: 'My places'},
     ]);
+  });
+
+  test('is saved once by a double tap', async () => {
+    await openForm();
+    await fillField('Name', 'Yard door');
+
+    await pressTwice('Save place');
+
+    expect(getServerPlaces()).toHaveLength(1);
   });
 
   test('is stored with its nearest street', async () => {
@@ -139,9 +154,9 @@ describe('a new place', () => {
 });
 
 describe('an edit', () => {
-  async function openForm() {
+  async function openForm(visibility: Visibility = 'crew') {
     const map = server.addMap(account, {kind: 'shared'});
-    const place = server.addPlace(map, {name: 'Yard door', visibility: 'crew'});
+    const place = server.addPlace(map, {name: 'Yard door', visibility});
     await renderApp({server, account});
     await press(/Yard door/);
     await press('Edit');
@@ -155,6 +170,21 @@ describe('an edit', () => {
     await press('Save changes');
 
     expect(getServerPlaces()).toMatchObject([{name: 'Back door'}]);
+  });
+
+  test('does not share a place in a map that it moved to while the form was open', async () => {
+    const {id} = await openForm('private');
+    const mapId = server.addMap(account, {kind: 'shared'}).id;
+    const updatedAt = new Date().toISOString();
+    void sendPlaceOperations(server.createClient(account), [
+      {type: 'update', id, changes: {mapId, updatedAt}},
+    ]);
+    await advanceTime(1000);
+
+    await press(/^Crew/, 'radio');
+    await press('Save changes');
+
+    expect(getServerPlaces()).toMatchObject([{mapId, visibility: 'private'}]);
   });
 
   test('does not re-share a place made private while the form was open', async () => {

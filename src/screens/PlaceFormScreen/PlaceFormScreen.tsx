@@ -9,7 +9,7 @@ import {FormTextField} from '@/components/FormTextField';
 import {AlreadySavedNotice} from '@/components/place/AlreadySavedNotice';
 import {SquareSummary} from '@/components/place/SquareSummary';
 import {ScreenFrame} from '@/components/ScreenFrame';
-import {useRunEdit} from '@/components/useRunEdit';
+import {useRunEditOnce} from '@/components/useRunEdit';
 import {useMap, usePlace} from '@/hooks/useLocalStore';
 import {useReverseLookup} from '@/hooks/useReverseLookup';
 import {useSquareOfCode} from '@/hooks/useSquareOfCode';
@@ -24,7 +24,7 @@ import {useSubmitPlace} from './useSubmitPlace';
 export function PlaceFormScreen({navigation, route}: ScreenProps<'PlaceForm'>) {
   const {squareCode, placeId, suggestedName} = route.params;
   const {t} = useTranslation();
-  const runEdit = useRunEdit();
+  const runEditOnce = useRunEditOnce();
   const place = usePlace(placeId);
   const square = useSquareOfCode(squareCode);
   const nearest = useReverseLookup(square).data;
@@ -51,12 +51,17 @@ export function PlaceFormScreen({navigation, route}: ScreenProps<'PlaceForm'>) {
       savePlace({square, name, note, visibility, street}, map?.id);
       return;
     }
+    // Sharing applies only in the map that it was chosen for, which may be gone,
+    // or which another device may have moved the place out of.
+    const isMapCurrent = map && (dirtyFields.mapId || map.id === place.mapId);
     // Untouched fields are left out: another device may have changed them since.
     updatePlace(place.id, {
       ...(dirtyFields.name && {name}),
       ...(dirtyFields.note && {note}),
-      ...(dirtyFields.visibility && {visibility}),
-      ...(dirtyFields.mapId && {mapId: map?.id, visibility}),
+      ...(dirtyFields.mapId && {mapId: map?.id}),
+      ...((dirtyFields.visibility || dirtyFields.mapId) && {
+        visibility: isMapCurrent ? visibility : 'private',
+      }),
       ...(hasMoved && {square}),
     });
   }
@@ -68,7 +73,7 @@ export function PlaceFormScreen({navigation, route}: ScreenProps<'PlaceForm'>) {
       footer={
         <Button
           label={t(place ? 'places.form.saveChanges' : 'places.form.saveTitle')}
-          onPress={handleSubmit(values => runEdit(() => submit(values)))}
+          onPress={handleSubmit(values => runEditOnce(() => submit(values)))}
         />
       }>
       <View className="gap-5 px-gutter pb-5 pt-3">
