@@ -87,7 +87,8 @@ export const fakeMap = {
     act(() => getTopMap().props.onPress({position}));
   },
 
-  pressFeature(overlayId: string, id: string) {
+  /** `touchPosition` defaults to the feature's own position. */
+  pressFeature(overlayId: string, id: string, touchPosition?: LatLon) {
     const map = getTopMap();
     const feature = getFeatures(map, overlayId).find(
       ({properties}) => properties?.id === id,
@@ -100,7 +101,7 @@ export const fakeMap = {
     const [position = map.camera.center] = getPointPositions([feature]);
     act(() =>
       map.props.onPress({
-        position,
+        position: touchPosition ?? position,
         feature: {overlayId, properties: feature.properties},
       }),
     );

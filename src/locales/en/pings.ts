@@ -9,6 +9,7 @@ export const pings = {
   moreCount_other: '{{count}} more pings',
   allEnded: 'They have all ended.',
   cancel: 'Cancel ping',
+  cancelled: 'Ping cancelled',
   composer: {
     title: 'Ping this square',
     chooseSquare: 'Tap the square to ping',

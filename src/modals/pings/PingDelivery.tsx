@@ -17,6 +17,7 @@ import type {OutgoingPing} from '@/sync';
 
 import {buildSquareText} from '../share/squareText';
 import {SheetHeading} from '../SheetHeading';
+import {useCancelPing} from './useCancelPing';
 
 const STATUS_TILES = {
   sending: {icon: Radio, tone: 'ping'},
@@ -37,6 +38,7 @@ interface Props {
 export function PingDelivery({mapId, onClose}: Props) {
   const {t} = useTranslation();
   const {pingOutbox} = useSession();
+  const cancelPing = useCancelPing();
   const mapTitle = useMap(mapId)?.title ?? '';
   const ping = useOutgoingPings().find(outgoing => outgoing.mapId === mapId);
 
@@ -64,25 +66,21 @@ export function PingDelivery({mapId, onClose}: Props) {
         {(status === 'notSent' || errorCode) && (
           <ShareAsTextButton ping={ping} />
         )}
-        <View className="flex-row gap-2">
-          <Button
-            variant="secondary"
-            className="flex-1 px-2"
-            label={t('pings.cancel')}
-            onPress={() => {
-              pingOutbox.cancel(ping.id);
-              onClose();
-            }}
-          />
-          <Button
-            variant={status === 'sent' ? 'primary' : 'tinted'}
-            className="flex-1 px-2"
-            label={t(status === 'notSent' ? 'common.retry' : 'common.done')}
-            onPress={
-              status === 'notSent' ? () => pingOutbox.send(ping) : onClose
-            }
-          />
-        </View>
+        {/* Not last, where a second tap on the composer's button would land. */}
+        <Button
+          variant="plain"
+          size="pill"
+          label={t('pings.cancel')}
+          onPress={() => {
+            cancelPing(ping.id);
+            onClose();
+          }}
+        />
+        <Button
+          variant={status === 'sent' ? 'primary' : 'tinted'}
+          label={t(status === 'notSent' ? 'common.retry' : 'common.done')}
+          onPress={status === 'notSent' ? () => pingOutbox.send(ping) : onClose}
+        />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {fetchPings} from '@/api/pings';
+import {offsetPosition} from '@/geo';
 import {decodeSquareCode, getSquareCenter} from '@/square';
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
@@ -20,9 +21,10 @@ async function renderCrew() {
   const member = server.addUser();
   const map = server.addMap(account, {title: 'Festival crew'});
   server.addMember(map, member);
+  const tent = server.addPlace(map, {name: 'Tent'});
   const services = await renderApp({server, account});
   const fetchCrewPings = () => fetchPings(server.createClient(member), map.id);
-  return {services, fetchCrewPings};
+  return {services, tent, fetchCrewPings};
 }
 
 async function openComposer() {
@@ -56,6 +58,16 @@ test('sends the square and the message', async () => {
   expect(await fetchCrewPings()).toMatchObject([
     {squareCode: SQUARE_CODE, message: 'By the big oak'},
   ]);
+});
+
+test('sends the square of a pin that is tapped, not the ground under the finger', async () => {
+  const {tent, fetchCrewPings} = await renderCrew();
+  await press('Ping');
+
+  fakeMap.pressFeature('places', tent.id, offsetPosition(tent, 0, 10));
+  await press('Ping 1 person');
+
+  expect(await fetchCrewPings()).toMatchObject([{squareCode: tent.squareCode}]);
 });
 
 test('sends the chosen duration', async () => {
@@ -99,6 +111,16 @@ test('cancels a sent ping', async () => {
   await press('Cancel ping');
 
   expect(await fetchCrewPings()).toEqual([]);
+});
+
+test('says that a ping was cancelled', async () => {
+  await renderCrew();
+  await openComposer();
+  await press('Ping 1 person');
+
+  await press('Cancel ping');
+
+  expect(screen.getByText('Ping cancelled')).toBeOnTheScreen();
 });
 
 test('offers a text message after two minutes without a connection', async () => {

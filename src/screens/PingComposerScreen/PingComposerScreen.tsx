@@ -14,6 +14,7 @@ import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
+import {usePlaces} from '@/hooks/useLocalStore';
 import {useMapSource} from '@/hooks/useMapSource';
 import {useInstalledPack} from '@/hooks/usePacks';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
@@ -33,10 +34,11 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
   const {pingOutbox} = useSession();
   const mapRef = useRef<MapCanvasHandle>(null);
   const mapSource = useMapSource(mapCenter);
-  const placesOverlay = usePlacesOverlay(useActiveMap());
-  const facilitiesOverlay = useFacilitiesOverlay(
-    useInstalledPack(eventId)?.manifest.facilities,
-  );
+  const activeMap = useActiveMap();
+  const places = usePlaces(activeMap?.id);
+  const facilities = useInstalledPack(eventId)?.manifest.facilities;
+  const placesOverlay = usePlacesOverlay(activeMap);
+  const facilitiesOverlay = useFacilitiesOverlay(facilities);
   const [sentMapId, setSentMapId] = useState<string>();
   const [panelHeight, setPanelHeight] = useState(0);
   const [square, setSquare] = useState(() =>
@@ -51,6 +53,13 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
     if (!sentMapId) {
       setSquare(nextSquare);
       mapRef.current?.showSquare(nextSquare);
+    }
+  }
+
+  function selectPin(pinId: string) {
+    const pin = [...places, ...(facilities ?? [])].find(({id}) => id === pinId);
+    if (pin) {
+      selectSquare(getSquareAt(pin));
     }
   }
 
@@ -72,6 +81,7 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
         pings={draftPings}
         padding={{top: topInset, bottom: panelHeight}}
         onPress={position => selectSquare(getSquareAt(position))}
+        onFeaturePress={({id}) => selectPin(id)}
       />
       <FloatingHeader dismissKind="close" />
       <KeyboardAvoidingView

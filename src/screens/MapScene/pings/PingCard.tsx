@@ -10,6 +10,7 @@ import {Touchable} from '@/components/Touchable';
 import {useOutgoingPings, type ActivePing} from '@/hooks/usePings';
 import {useSession} from '@/hooks/useSession';
 import {DeliveryTile, PingDelivery} from '@/modals/pings/PingDelivery';
+import {useCancelPing} from '@/modals/pings/useCancelPing';
 import {useShowSheet} from '@/modals/useShowSheet';
 import type {OutgoingPing} from '@/sync';
 import {FLOATING_STYLE} from '@/theme/styles';
@@ -108,13 +109,13 @@ function UndeliveredRow({ping}: {ping: OutgoingPing}) {
 
 function CancelButton({pingId}: {pingId: string}) {
   const {t} = useTranslation();
-  const {pingOutbox} = useSession();
+  const cancelPing = useCancelPing();
   return (
     <IconButton
       icon={X}
       variant="filled"
       label={t('pings.cancel')}
-      onPress={() => pingOutbox.cancel(pingId)}
+      onPress={() => cancelPing(pingId)}
     />
   );
 }
