@@ -44,6 +44,8 @@ async function findSeriousViolations({page}: Phone): Promise<string[]> {
 /** Saves the screen in light and dark, and checks both with axe. */
 export async function captureScreen(phone: Phone, name: string): Promise<void> {
   const size = isSmallPhone() ? 'small' : 'phone';
+  // A render during the switch can make Chromium skip the media query's change event.
+  await phone.waitForMap();
   for (const colorScheme of ['dark', 'light'] as const) {
     await phone.page.emulateMedia({colorScheme});
     await phone.waitForMap();
