@@ -9,7 +9,7 @@ import {
   type FakeServices,
 } from './fakes/createFakeServices';
 import type {InMemoryServer} from './server/InMemoryServer';
-import {connectThroughNetwork} from './server/TestDevice';
+import {connectThroughNetwork} from './server/transport';
 
 interface Options {
   server: InMemoryServer;

@@ -65,19 +65,6 @@ export const fileSystem: FileSystem = {
     await writeBlob(path, new Blob([existingBlob, bytes.slice()]));
   },
 
-  async move(sourcePath, targetPath) {
-    const paths = await listPaths(`${sourcePath}/`);
-    await Promise.all(
-      paths.map(async path =>
-        writeBlob(
-          targetPath + path.slice(sourcePath.length),
-          await readBlob(path),
-        ),
-      ),
-    );
-    await fileSystem.remove(sourcePath);
-  },
-
   async remove(path) {
     const cache = await cachePromise;
     const paths = await listPaths(`${path}/`);

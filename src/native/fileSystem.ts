@@ -50,9 +50,6 @@ export const fileSystem: FileSystem = {
   appendBytes: (path, bytes) =>
     RNFS.appendFile(getAbsolutePath(path), fromByteArray(bytes), 'base64'),
 
-  move: (sourcePath, targetPath) =>
-    RNFS.moveFile(getAbsolutePath(sourcePath), getAbsolutePath(targetPath)),
-
   async getSize(path) {
     const absolutePath = getAbsolutePath(path);
     return (await RNFS.exists(absolutePath))

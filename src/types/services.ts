@@ -40,8 +40,6 @@ export interface FileSystem {
   readText(path: string): Promise<string>;
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /** Moves a file or a directory tree. `targetPath` must not exist. */
-  move(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing path is not an error. */
   remove(path: string): Promise<void>;
   computeSha256(path: string): Promise<string>;

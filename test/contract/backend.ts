@@ -7,7 +7,7 @@ import type {Credentials} from '@/api/types';
 
 import {fetchSignInCode} from '../../dev/mail/fetchSignInCode';
 import {InMemoryServer} from '../server/InMemoryServer';
-import type {Transport} from '../server/TestDevice';
+import type {Transport} from '../server/transport';
 
 interface Backend extends Transport {
   createSocket: NonNullable<Transport['createSocket']>;

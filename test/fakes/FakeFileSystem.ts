@@ -13,7 +13,7 @@ function isWithin(path: string, ancestorPath: string): boolean {
   return path === ancestorPath || path.startsWith(`${ancestorPath}/`);
 }
 
-/** As strict as a phone: it neither creates parents nor moves onto a file. */
+/** As strict as a phone: a write does not create missing parent directories. */
 export class FakeFileSystem implements FileSystem {
   readonly files = new Map<string, Uint8Array>();
   freeBytes = 10_000_000_000;
@@ -62,23 +62,6 @@ export class FakeFileSystem implements FileSystem {
   async appendBytes(path: string, bytes: Uint8Array) {
     const existingBytes = this.files.get(path) ?? new Uint8Array();
     this.writeFile(path, Buffer.concat([existingBytes, bytes]));
-  }
-
-  async move(sourcePath: string, targetPath: string) {
-    this.assertExists(sourcePath);
-    this.assertExists(posix.dirname(targetPath));
-    if (this.hasEntry(targetPath)) {
-      throw new Error(`EEXIST: file already exists, ${targetPath}`);
-    }
-    const getMovedPath = (path: string) =>
-      targetPath + path.slice(sourcePath.length);
-    [...this.directories]
-      .filter(path => isWithin(path, sourcePath))
-      .forEach(path => this.directories.add(getMovedPath(path)));
-    [...this.files]
-      .filter(([path]) => isWithin(path, sourcePath))
-      .forEach(([path, bytes]) => this.files.set(getMovedPath(path), bytes));
-    await this.remove(sourcePath);
   }
 
   async remove(path: string) {

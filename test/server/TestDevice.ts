@@ -1,36 +1,9 @@
-import axios, {type AxiosAdapter, AxiosError} from 'axios';
-
 import type {Credentials} from '@/api/types';
-import {
-  type Session,
-  SessionManager,
-  type SessionOptions,
-  type SyncNotice,
-} from '@/sync';
-import type {NetworkStatus} from '@/types/services';
+import {type Session, SessionManager, type SyncNotice} from '@/sync';
 
 import {FakeNetwork} from '../fakes/FakeNetwork';
 import {createFakeSecureStorage, createFakeStorage} from '../fakes/fakeStorage';
-
-export type Transport = Pick<
-  SessionOptions,
-  'serverUrl' | 'adapter' | 'createSocket'
->;
-
-/** `transport` as one device sees it: requests fail while its `network` is offline. */
-export function connectThroughNetwork(
-  {serverUrl, adapter, createSocket}: Transport,
-  network: NetworkStatus,
-): Transport {
-  const sendRequest = adapter ?? axios.getAdapter('http');
-  const sendIfOnline: AxiosAdapter = config =>
-    network.isOnline()
-      ? sendRequest(config)
-      : Promise.reject(
-          new AxiosError('Network Error', AxiosError.ERR_NETWORK, config),
-        );
-  return {serverUrl, adapter: sendIfOnline, createSocket};
-}
+import {connectThroughNetwork, type Transport} from './transport';
 
 const runningManagers = new Set<SessionManager>();
 
