@@ -1,7 +1,8 @@
-import {openMapDetail} from './support/crew';
+import {DELIVERIES, MEMBER_PLACES} from '../dev/seed/maps';
+import {createCrewMap} from './support/crew';
 import {createEmail, expect, test} from './support/fixtures';
+import {openMapDetail} from './support/maps';
 import type {Phone} from './support/Phone';
-import {DELIVERIES, FESTIVAL_CREW, MEMBER_PLACES} from '../dev/seed/maps';
 
 async function signInWithIssuer(phone: Phone, email: string) {
   phone.page.once('dialog', dialog => dialog.accept(email));
@@ -14,9 +15,7 @@ test('deleting an account hands its shared map over without its places', async (
 }) => {
   const owner = await createUser('Aino');
   const member = await createUser('Mika');
-  const map = await owner.createMap({...FESTIVAL_CREW, places: []});
-  await owner.addMembers(map, [await createUser('Jo'), member]);
-  await owner.addPlaces(map, FESTIVAL_CREW.places!);
+  const map = await createCrewMap(owner, [await createUser('Jo'), member]);
   await member.addPlaces(map, MEMBER_PLACES.slice(0, 1));
   const ownerPhone = await openPhone(owner);
   const memberPhone = await openPhone(member);

@@ -1,8 +1,8 @@
-import {createInviteLink, openLink, openMapDetail} from './support/crew';
-import {createEmail, expect, test} from './support/fixtures';
-import type {Phone} from './support/Phone';
 import type {ApiUser, PlaceSeed} from '../dev/seed/ApiUser';
-import {FESTIVAL_CREW} from '../dev/seed/maps';
+import {createCrewMap, createInviteLink} from './support/crew';
+import {createEmail, expect, test} from './support/fixtures';
+import {openMapDetail} from './support/maps';
+import type {Phone} from './support/Phone';
 
 const GOOD_SHADE = {name: 'Good shade', lat: 60.17561, lon: 24.94509};
 const TAXI_CORNER = {name: 'Taxi corner', lat: 60.17338, lon: 24.94962};
@@ -14,9 +14,7 @@ async function createCrew(
 ) {
   const owner = await createUser('Aino');
   const member = await createUser('Mika');
-  const map = await owner.createMap({...FESTIVAL_CREW, places: []});
-  await owner.addMembers(map, [member]);
-  await owner.addPlaces(map, FESTIVAL_CREW.places!);
+  const map = await createCrewMap(owner, [member]);
   await member.addPlaces(map, memberPlaces);
   return {owner, member, map};
 }
@@ -136,7 +134,7 @@ test('a removed member cannot rejoin with the old link', async ({
   await ownerPhone.press('Remove Mika');
   await ownerPhone.press('Remove from map');
   await expect(memberPhone.getText('This map has gone')).toBeVisible();
-  await openLink(memberPhone, link);
+  await memberPhone.openLink(link);
 
   await expect(memberPhone.getText('This invite was cancelled')).toBeVisible();
 });

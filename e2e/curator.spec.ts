@@ -3,10 +3,10 @@ import {randomUUID} from 'node:crypto';
 
 import {fetchEvents, fetchPackArchive} from '@/api/events';
 
-import {createCurator, openCuratorEvents, pickFile} from './support/curator';
-import {expect, test} from './support/fixtures';
 import type {ApiUser} from '../dev/seed/ApiUser';
 import {FESTIVAL, renderCoverPng} from '../dev/seed/events';
+import {createCurator, openCuratorEvents} from './support/curator';
+import {expect, test} from './support/fixtures';
 
 const STAGE_POSITION = {lat: 60.1741, lon: 24.9458};
 const PATH_START = {lat: 60.17388, lon: 24.9455};
@@ -39,8 +39,7 @@ test('a visitor sees what a curator publishes, and no draft edit', async ({
   await test.step('create a draft', async () => {
     await openCuratorEvents(phone);
     await phone.press('New event');
-    await pickFile(
-      phone,
+    await phone.pickFile(
       'Add a cover picture',
       'cover.png',
       await renderCoverPng(FESTIVAL.coverFileName),

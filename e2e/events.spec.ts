@@ -1,9 +1,9 @@
-import type {Map as MapLibreMap} from 'maplibre-gl';
 import {randomUUID} from 'node:crypto';
 
 import {offsetPosition} from '@/geo';
 import {encodeSquareCode, getSquareAt} from '@/square';
 
+import {FESTIVAL, publishDraft} from '../dev/seed/events';
 import {
   downloadEvent,
   getFestivalFacility,
@@ -13,7 +13,6 @@ import {
 import {expect} from './support/fixtures';
 import type {Phone} from './support/Phone';
 import {SERVER_URL} from './support/stack';
-import {FESTIVAL, publishDraft} from '../dev/seed/events';
 
 const TITLE = `Festival ${randomUUID().slice(0, 6)}`;
 const EVENT = {...FESTIVAL, title: TITLE};
@@ -21,14 +20,7 @@ const CHUNK_BYTES = 262_144;
 
 /** A label is returned only if it was placed, which needs its glyphs. */
 async function getRenderedNames(phone: Phone, layerId: string) {
-  await phone.waitForMap();
-  return phone.map.evaluate(
-    (element: HTMLElement & {map: MapLibreMap}, layers) =>
-      element.map
-        .queryRenderedFeatures({layers})
-        .map(feature => feature.properties.name),
-    [layerId],
-  );
+  return (await phone.getDrawnFeatures(layerId)).map(({name}) => name);
 }
 
 async function restartWithoutServer(phone: Phone) {
@@ -36,12 +28,12 @@ async function restartWithoutServer(phone: Phone) {
   await phone.launch();
 }
 
-/** Fails the requests numbered `cutRequests`, and records the chunk index of each other one. */
-async function cutDownloads(phone: Phone, cutRequests: number[]) {
+/** Fails the requests numbered `abortedRequests`, and records the chunk index of each other one. */
+async function abortDownloads(phone: Phone, abortedRequests: number[]) {
   const servedChunks: number[] = [];
   let requestCount = 0;
   await phone.page.route(PACK_URL_PATTERN, route => {
-    if (cutRequests.includes(++requestCount)) {
+    if (abortedRequests.includes(++requestCount)) {
       return route.abort();
     }
     const offset = /\d+/.exec(route.request().headers().range!);
@@ -118,7 +110,7 @@ test('a download that is cut twice transfers no completed chunk again', async ({
 }) => {
   await addEvent(EVENT);
   const phone = await openPhone(await createUser());
-  const servedChunks = await cutDownloads(phone, [3, 6]);
+  const servedChunks = await abortDownloads(phone, [3, 6]);
   await phone.press('Events');
 
   await phone.press(`Download ${TITLE}`);
@@ -137,7 +129,7 @@ test('a cut download starts afresh when the version has changed', async ({
 }) => {
   const event = await addEvent(EVENT);
   const phone = await openPhone(await createUser());
-  const servedChunks = await cutDownloads(phone, [3]);
+  const servedChunks = await abortDownloads(phone, [3]);
   await phone.press('Events');
   await phone.press(`Download ${TITLE}`);
   await expect(phone.getButton(`Retry ${TITLE}`)).toBeVisible();

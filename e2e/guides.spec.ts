@@ -1,8 +1,9 @@
-import {openMapDetail} from './support/crew';
+import {QUIET_CORNERS} from '../dev/seed/maps';
+import {createCrewMap} from './support/crew';
 import {dragVertically} from './support/drag';
 import {expect, test} from './support/fixtures';
+import {openMapDetail} from './support/maps';
 import type {Phone} from './support/Phone';
-import {FESTIVAL_CREW, QUIET_CORNERS} from '../dev/seed/maps';
 
 // In these tests, the `page` fixture is a browser with no app and no account.
 
@@ -17,9 +18,7 @@ test('acceptance 4: the link of a shared map shows neither a private nor a crew 
   page,
 }) => {
   const owner = await createUser();
-  const map = await owner.createMap({...FESTIVAL_CREW, places: []});
-  await owner.addMembers(map, [await createUser('Mika')]);
-  await owner.addPlaces(map, FESTIVAL_CREW.places!);
+  const map = await createCrewMap(owner, [await createUser('Mika')]);
   const places = await owner.fetchPlaces(map);
   expect(places.map(place => place.visibility).sort()).toEqual([
     'crew',

@@ -1,28 +1,15 @@
 import range from 'lodash/range';
-import type {Map as MapLibreMap} from 'maplibre-gl';
 
 import {fetchMaps} from '@/api/maps';
 import {offsetPosition} from '@/geo';
 
+import type {ApiUser} from '../dev/seed/ApiUser';
 import {dragVertically} from './support/drag';
 import {expect, test} from './support/fixtures';
-import type {Phone} from './support/Phone';
-import type {ApiUser} from '../dev/seed/ApiUser';
+import {openMapDetail, openMapList} from './support/maps';
 
 const YARD = {lat: 60.17168, lon: 24.94566};
 const POND = {lat: 60.17398, lon: 24.94391};
-
-/** The properties of the features that the map has drawn in `layerId`. */
-async function getDrawnFeatures(phone: Phone, layerId: string) {
-  await phone.waitForMap();
-  return phone.map.evaluate(
-    ({map}: HTMLElement & {map: MapLibreMap}, layer) =>
-      map
-        .queryRenderedFeatures({layers: [layer]})
-        .map(feature => feature.properties),
-    layerId,
-  );
-}
 
 async function fetchTitles(user: ApiUser): Promise<string[]> {
   return (await fetchMaps(user.client)).map(map => map.title);
@@ -51,7 +38,7 @@ test('acceptance 2: one tap switches the pins and the chip color', async ({
   await phone.getField('Name').fill('Shady bench');
   await phone.press('Save place');
   await expect(swatch).toHaveCSS('background-color', 'rgb(14, 133, 82)');
-  expect(await getDrawnFeatures(phone, 'selected-place-pin')).toMatchObject([
+  expect(await phone.getDrawnFeatures('selected-place-pin')).toMatchObject([
     {name: 'Shady bench', sprite: expect.stringContaining('green')},
   ]);
 
@@ -60,11 +47,11 @@ test('acceptance 2: one tap switches the pins and the chip color', async ({
 
   await expect(swatch).toHaveCSS('background-color', 'rgb(201, 79, 12)');
   await expect
-    .poll(() => getDrawnFeatures(phone, 'place-pin'))
+    .poll(() => phone.getDrawnFeatures('place-pin'))
     .toMatchObject([
       {name: 'Yard door', sprite: expect.stringContaining('orange')},
     ]);
-  expect(await getDrawnFeatures(phone, 'selected-place-pin')).toEqual([]);
+  expect(await phone.getDrawnFeatures('selected-place-pin')).toEqual([]);
 });
 
 test('a dragged map keeps its new position on the server', async ({
@@ -76,8 +63,7 @@ test('a dragged map keeps its new position on the server', async ({
     await user.createMap({title, colour: 'blue'});
   }
   const phone = await openPhone(user);
-  await phone.press(/switch map$/);
-  await phone.press('All maps');
+  await openMapList(phone);
 
   await dragVertically(phone.page.getByTestId('drag-handle').first(), 150);
 
@@ -108,13 +94,13 @@ test('a tapped cluster zooms in until its pins are apart', async ({
   });
   const phone = await openPhone(user);
   await expect
-    .poll(() => getDrawnFeatures(phone, 'place-cluster'))
+    .poll(() => phone.getDrawnFeatures('place-cluster'))
     .toMatchObject([{point_count: 3}]);
 
   await phone.tapMap(YARD);
 
-  await expect.poll(() => getDrawnFeatures(phone, 'place-pin')).toHaveLength(3);
-  expect(await getDrawnFeatures(phone, 'place-cluster')).toEqual([]);
+  await expect.poll(() => phone.getDrawnFeatures('place-pin')).toHaveLength(3);
+  expect(await phone.getDrawnFeatures('place-cluster')).toEqual([]);
 });
 
 test('all 2,000 places of a full map move to another map', async ({
@@ -134,8 +120,7 @@ test('all 2,000 places of a full map move to another map', async ({
   });
   await user.createMap({title: 'Surveyed', colour: 'teal'});
   const phone = await openPhone(user);
-  await phone.press(/switch map$/);
-  await phone.press('Places in Trees');
+  await openMapDetail(phone, 'Trees');
   await phone.press('Select');
 
   await phone.press('Select all');

@@ -3,9 +3,9 @@ import {readFile} from 'node:fs/promises';
 import type {Place} from '@/api/types';
 import {buildStallsCsv} from '@test/placeFiles';
 
-import {expect, test} from './support/fixtures';
-import {openMapsList, pickFile} from './support/importPlaces';
 import {DELIVERIES} from '../dev/seed/maps';
+import {expect, test} from './support/fixtures';
+import {openMapList} from './support/maps';
 
 function getContents(places: Place[]): string[][] {
   return places
@@ -21,7 +21,7 @@ test('an exported map imports into another account unchanged', async ({
   const sourceMap = await sender.createMap(DELIVERIES);
   const targetMap = await recipient.createMap({title: 'Round', colour: 'teal'});
   const senderPhone = await openPhone(sender);
-  await openMapsList(senderPhone);
+  await openMapList(senderPhone);
   await senderPhone.press('More actions for Deliveries');
   await senderPhone.press('Export places');
   const [download] = await Promise.all([
@@ -30,10 +30,10 @@ test('an exported map imports into another account unchanged', async ({
   ]);
 
   const phone = await openPhone(recipient);
-  await openMapsList(phone);
+  await openMapList(phone);
   await phone.press('Import places');
-  await pickFile(
-    phone,
+  await phone.pickFile(
+    'Choose a file',
     download.suggestedFilename(),
     await readFile(await download.path()),
   );
@@ -53,11 +53,11 @@ test('2,000 places import offline, sync and can be undone', async ({
   const user = await createUser();
   const map = await user.createMap({title: 'Market', colour: 'teal'});
   const phone = await openPhone(user);
-  await openMapsList(phone);
+  await openMapList(phone);
   await phone.press('Import places');
   await phone.setSwitches({isOffline: true});
 
-  await pickFile(phone, 'stalls.csv', buildStallsCsv(2001));
+  await phone.pickFile('Choose a file', 'stalls.csv', buildStallsCsv(2001));
   await phone.page.getByRole('radio', {name: 'Market'}).click();
   await phone.press('Import the first 2,000');
   await expect(phone.getText('2,000 places imported')).toBeVisible();

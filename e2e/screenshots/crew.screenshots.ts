@@ -1,15 +1,21 @@
 import {
   MAX_DISPLAY_NAME_LENGTH,
   MAX_MAP_COUNT,
+  MAX_MAP_TITLE_LENGTH,
   MAX_MEMBER_COUNT,
 } from '@/api/limits';
 
 import type {ApiUser} from '../../dev/seed/ApiUser';
 import {DELIVERIES, FESTIVAL_CREW, MEMBER_PLACES} from '../../dev/seed/maps';
-import {createInviteLink, openLink, openMapDetail} from '../support/crew';
-import {expect, test} from '../support/fixtures';
-import type {Phone} from '../support/Phone';
-import {captureScreen, padMapSeed, padText} from '../support/screenshots';
+import {createCrewMap, createInviteLink} from '../support/crew';
+import {test} from '../support/fixtures';
+import {openMapDetail} from '../support/maps';
+import {
+  captureOnceVisible,
+  captureScreen,
+  padMapSeed,
+  padText,
+} from '../support/screenshots';
 
 async function createCrew(createUser: (name: string) => Promise<ApiUser>) {
   const createPaddedUser = (name: string) =>
@@ -19,20 +25,13 @@ async function createCrew(createUser: (name: string) => Promise<ApiUser>) {
   const others = await Promise.all(
     ['Jo', 'Sanna', 'Theo'].map(createPaddedUser),
   );
-  const map = await owner.createMap(padMapSeed({...FESTIVAL_CREW, places: []}));
-  await owner.addMembers(map, [member, ...others]);
-  await owner.addPlaces(map, FESTIVAL_CREW.places!);
+  const map = await createCrewMap(
+    owner,
+    [member, ...others],
+    padText(FESTIVAL_CREW.title, MAX_MAP_TITLE_LENGTH),
+  );
   await member.addPlaces(map, MEMBER_PLACES);
   return {owner, member, map};
-}
-
-async function captureWithText(
-  phone: Phone,
-  text: string | RegExp,
-  name: string,
-) {
-  await expect(phone.getText(text)).toBeVisible();
-  await captureScreen(phone, name);
 }
 
 test('the owner of a shared map', async ({createUser, openPhone}) => {
@@ -46,14 +45,14 @@ test('the owner of a shared map', async ({createUser, openPhone}) => {
 
   await phone.setSwitches({isOffline: true});
   await phone.press('Make it a shared map');
-  await captureWithText(phone, /^Check your signal/, 'invite-offline');
+  await captureOnceVisible(phone, /^Check your signal/, 'invite-offline');
 
   await phone.setSwitches({isOffline: false});
   await phone.press('Cancel this invite');
   await captureScreen(phone, 'invite-revoke');
 
   await phone.press('Cancel invite');
-  await captureWithText(phone, 'No open invite', 'invite-revoked');
+  await captureOnceVisible(phone, 'No open invite', 'invite-revoked');
 
   await phone.press('Back');
   await phone.press(/^People on this map/);
@@ -74,20 +73,20 @@ test('the owner of a shared map', async ({createUser, openPhone}) => {
 
   await phone.press('Cancel');
   await phone.press('Invite friends');
-  await captureWithText(phone, 'Expires in 7 days', 'invite');
+  await captureOnceVisible(phone, 'Expires in 7 days', 'invite');
 
   for (let count = 5; count < MAX_MEMBER_COUNT; count += 1) {
     await owner.addMembers(map, [await createUser('Guest')]);
   }
-  await captureWithText(phone, 'This map is full', 'invite-full');
+  await captureOnceVisible(phone, 'This map is full', 'invite-full');
 });
 
 test('a member of a shared map', async ({createUser, openPhone}) => {
   const {owner, member, map} = await createCrew(createUser);
   const phone = await openPhone(member);
 
-  await openLink(phone, await createInviteLink(owner, map));
-  await captureWithText(phone, 'You’re already on this map', 'join-joined');
+  await phone.openLink(await createInviteLink(owner, map));
+  await captureOnceVisible(phone, 'You’re already on this map', 'join-joined');
 
   await phone.press('Show on map');
   await openMapDetail(phone, map.title);
@@ -107,8 +106,8 @@ test('opening an invite', async ({createUser, openPhone}) => {
   const recipient = await createUser(padText('Noor', MAX_DISPLAY_NAME_LENGTH));
   const phone = await openPhone(recipient);
 
-  await openLink(phone, link.slice(0, -1));
-  await captureWithText(phone, 'We can’t find this invite', 'join-unknown');
+  await phone.openLink(link.slice(0, -1));
+  await captureOnceVisible(phone, 'We can’t find this invite', 'join-unknown');
 
   // The server's clock cannot be advanced, so the status is replaced in transit.
   for (const status of ['expired', 'revoked', 'full']) {
@@ -124,17 +123,17 @@ test('opening an invite', async ({createUser, openPhone}) => {
       },
       {times: 1},
     );
-    await openLink(phone, link);
-    await captureWithText(phone, /^This (invite|map) /, `join-${status}`);
+    await phone.openLink(link);
+    await captureOnceVisible(phone, /^This (invite|map) /, `join-${status}`);
   }
 
   await phone.press('Retry');
-  await captureWithText(phone, 'Join map', 'join');
+  await captureOnceVisible(phone, 'Join map', 'join');
 
   for (let count = 0; count < MAX_MAP_COUNT; count += 1) {
     await recipient.createMap({title: `Round ${count + 1}`, colour: 'blue'});
   }
-  await captureWithText(phone, 'Go to your maps', 'join-map-limit');
+  await captureOnceVisible(phone, 'Go to your maps', 'join-map-limit');
 });
 
 test('privacy, credits and deleting the account', async ({

@@ -1,23 +1,22 @@
 import {
+  type CuratorEvent,
   MAX_EVENT_TITLE_LENGTH,
   MAX_FACILITY_NAME_LENGTH,
   updateEvent,
-  type CuratorEvent,
 } from '@/api/curator';
 
 import type {ApiUser} from '../../dev/seed/ApiUser';
 import {
   CONCERT,
   createDraftEvent,
+  type EventSeed,
   FESTIVAL,
   MARKET,
   publishDraft,
-  type EventSeed,
 } from '../../dev/seed/events';
 import {
   createCurator,
   openCuratorEvents,
-  pickFile,
   removeEvent,
 } from '../support/curator';
 import {expect, test} from '../support/fixtures';
@@ -171,12 +170,7 @@ test('details and import', async ({openPhone}) => {
   await phone.press('Import');
   await captureScreen(phone, 'curator-import');
 
-  await pickFile(
-    phone,
-    'Choose a file',
-    'Site plan.gpx',
-    Buffer.from(SITE_GPX),
-  );
+  await phone.pickFile('Choose a file', 'Site plan.gpx', Buffer.from(SITE_GPX));
   await expect(phone.getText('Site plan.gpx')).toBeVisible();
   await captureScreen(phone, 'curator-import-preview');
 });

@@ -14,10 +14,16 @@ import {
   QUIET_CORNERS,
   QUIET_CORNERS_INTRODUCTION,
 } from '../../dev/seed/maps';
-import {createInviteLink, openLink, openMapDetail} from '../support/crew';
-import {test as baseTest, expect} from '../support/fixtures';
+import {createInviteLink} from '../support/crew';
+import {expect, test as baseTest} from '../support/fixtures';
+import {openMapDetail} from '../support/maps';
 import {Phone} from '../support/Phone';
-import {captureScreen, padMapSeed, padText} from '../support/screenshots';
+import {
+  captureOnceVisible,
+  captureScreen,
+  padMapSeed,
+  padText,
+} from '../support/screenshots';
 import {SERVER_URL} from '../support/stack';
 
 const DIRECTORY_URL_PATTERN = /\/api\/guides\?/;
@@ -55,11 +61,6 @@ class ViewerBrowser extends Phone {
     await expect(loadingMap).toBeHidden();
     await super.waitForMap();
   }
-}
-
-async function captureOnceVisible(phone: Phone, text: RegExp, name: string) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
 }
 
 test('publishing', async ({createUser, openPhone}) => {
@@ -142,13 +143,13 @@ test('a shared map', async ({createUser, openPhone}) => {
   await phone.press(/^Publish as a guide/);
   await captureScreen(phone, 'guide-publish-blocked');
 
-  await openLink(phone, `${SERVER_URL}/m/${shareSlug}`);
+  await phone.openLink(`${SERVER_URL}/m/${shareSlug}`);
   await captureOnceVisible(phone, /^This link shows no/, 'guide-empty');
 
-  await openLink(phone, `${SERVER_URL}/m/unknown`);
+  await phone.openLink(`${SERVER_URL}/m/unknown`);
   await captureOnceVisible(phone, /no longer works/, 'guide-revoked');
 
-  await openLink(phone, `${SERVER_URL}/s/${place!.squareCode}`);
+  await phone.openLink(`${SERVER_URL}/s/${place!.squareCode}`);
   await phone.press('Share');
   await captureScreen(phone, 'share-square');
 });
@@ -159,7 +160,7 @@ test('reading', async ({createUser, openPhone, guides}) => {
   await phone.press('Guides');
   await captureOnceVisible(phone, /^By /, 'guides');
 
-  await openLink(phone, guides[0]!.url);
+  await phone.openLink(guides[0]!.url);
   await captureOnceVisible(phone, /^Save a copy/, 'guide-list');
 
   await phone.press('Report guide');

@@ -2,7 +2,7 @@ import {buildStallsCsv} from '@test/placeFiles';
 
 import {FESTIVAL_CREW} from '../../dev/seed/maps';
 import {expect, test} from '../support/fixtures';
-import {openMapsList, pickFile} from '../support/importPlaces';
+import {openMapList} from '../support/maps';
 import {captureScreen, padText} from '../support/screenshots';
 
 function buildWeekendCsv(): string {
@@ -27,18 +27,22 @@ test('importing a file', async ({createUser, openPhone}) => {
   });
   const phone = await openPhone(user);
   const fileName = `${padText('Helsinki weekend', 70)}.csv`;
-  await openMapsList(phone);
+  await openMapList(phone);
   await phone.press('Import places');
   await captureScreen(phone, 'import-intro');
 
   await phone.press(/^Google Maps/);
   await captureScreen(phone, 'import-instructions');
 
-  await pickFile(phone, fileName, 'name,lat,lon\nGate,60,171,24,941');
+  await phone.pickFile(
+    'I have the file',
+    fileName,
+    'name,lat,lon\nGate,60,171,24,941',
+  );
   await expect(phone.getText(/^Row 2 has more values/)).toBeVisible();
   await captureScreen(phone, 'import-error');
 
-  await pickFile(phone, fileName, buildWeekendCsv());
+  await phone.pickFile('Choose another file', fileName, buildWeekendCsv());
   await expect(phone.getButton('Import 3 places')).toBeVisible();
   await captureScreen(phone, 'import-preview');
 
@@ -64,10 +68,14 @@ test('importing a large file', async ({createUser, openPhone}) => {
   const user = await createUser();
   await user.createMap({title: 'Quiet corners', colour: 'green'});
   const phone = await openPhone(user);
-  await openMapsList(phone);
+  await openMapList(phone);
   await phone.press('Import places');
 
-  await pickFile(phone, 'Market stalls.csv', buildStallsCsv(2350));
+  await phone.pickFile(
+    'Choose a file',
+    'Market stalls.csv',
+    buildStallsCsv(2350),
+  );
   await expect(phone.getText('2,350 places')).toBeVisible();
   await captureScreen(phone, 'import-over-limit');
 
@@ -96,7 +104,7 @@ test('exporting', async ({createUser, openPhone}) => {
 
   await phone.press('Cancel');
   await phone.press('Back');
-  await openMapsList(phone);
+  await openMapList(phone);
   await phone.press(/^More actions for/);
   await phone.press('Export places');
   await captureScreen(phone, 'export-map');

@@ -3,9 +3,9 @@ import type {Map as MapLibreMap} from 'maplibre-gl';
 
 import type {LatLon} from '@/types/geo';
 
-import {APP_URL, MAIL_URL} from './stack';
 import {fetchSignInCode} from '../../dev/mail/fetchSignInCode';
 import type {DevSwitches} from '../../dev/standIns/devSwitches';
+import {APP_URL, MAIL_URL} from './stack';
 
 type MapElement = HTMLElement & {map: MapLibreMap};
 
@@ -46,6 +46,28 @@ export class Phone {
     await this.page.clock.install();
     await this.launch();
     await expect(this.map).toBeVisible();
+  }
+
+  /** Opens `url` in the running app. */
+  async openLink(url: string): Promise<void> {
+    await this.page.evaluate(link => window.standIns.openLink(link), url);
+  }
+
+  /** Presses a button that opens the document picker, and picks a file there. */
+  async pickFile(
+    buttonName: string,
+    fileName: string,
+    content: string | Buffer,
+  ): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.press(buttonName),
+    ]);
+    await fileChooser.setFiles({
+      name: fileName,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
   }
 
   async requestCode(email: string): Promise<void> {
@@ -93,6 +115,16 @@ export class Phone {
       {lat, lon},
     );
     await this.page.mouse.click(point.x, point.y);
+  }
+
+  /** The properties of the features that the map has drawn in `layerId`. */
+  async getDrawnFeatures(layerId: string) {
+    await this.waitForMap();
+    return this.map.evaluate(
+      ({map}: MapElement, layers) =>
+        map.queryRenderedFeatures({layers}).map(feature => feature.properties),
+      [layerId],
+    );
   }
 
   async getMapCenter(): Promise<LatLon> {

@@ -2,9 +2,9 @@ import {createInvite} from '@/api/invites';
 import type {PlaceMap} from '@/api/types';
 import {buildWebLink} from '@/links';
 
-import type {Phone} from './Phone';
-import {SERVER_URL} from './stack';
 import type {ApiUser} from '../../dev/seed/ApiUser';
+import {FESTIVAL_CREW} from '../../dev/seed/maps';
+import {SERVER_URL} from './stack';
 
 export async function createInviteLink(
   owner: ApiUser,
@@ -14,15 +14,15 @@ export async function createInviteLink(
   return buildWebLink(SERVER_URL, {kind: 'invite', token});
 }
 
-export async function openMapDetail(
-  phone: Phone,
-  title: string,
-): Promise<void> {
-  await phone.press(/switch map$/);
-  await phone.press(`Places in ${title}`);
-}
-
-/** Opens `url` in the running app. */
-export async function openLink(phone: Phone, url: string): Promise<void> {
-  await phone.page.evaluate(link => window.standIns.openLink(link), url);
+/** The places are added last, because only a shared map takes crew places. */
+export async function createCrewMap(
+  owner: ApiUser,
+  members: ApiUser[],
+  title = FESTIVAL_CREW.title,
+): Promise<PlaceMap> {
+  const {colour, places = []} = FESTIVAL_CREW;
+  const map = await owner.createMap({title, colour});
+  await owner.addMembers(map, members);
+  await owner.addPlaces(map, places);
+  return map;
 }

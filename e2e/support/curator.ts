@@ -1,11 +1,11 @@
 import {deleteEvent, withdrawEvent} from '@/api/curator';
 
-import {createEmail} from './fixtures';
-import type {Phone} from './Phone';
-import {E2E_PORT_OFFSET, E2E_PORTS} from './stack';
 import {ApiUser} from '../../dev/seed/ApiUser';
 import {grantCuratorRole} from '../../dev/seed/events';
 import {createBackendConfig} from '../../dev/start/backendConfig';
+import {createEmail} from './fixtures';
+import type {Phone} from './Phone';
+import {E2E_PORT_OFFSET, E2E_PORTS} from './stack';
 
 /** A new account that has the curator role. */
 export async function createCurator(): Promise<ApiUser> {
@@ -30,17 +30,4 @@ export async function removeEvent(
 export async function openCuratorEvents(phone: Phone): Promise<void> {
   await phone.press('Settings');
   await phone.press('Curate events');
-}
-
-export async function pickFile(
-  phone: Phone,
-  buttonName: string,
-  name: string,
-  buffer: Buffer,
-): Promise<void> {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.press(buttonName);
-  await (
-    await fileChooser
-  ).setFiles({name, buffer, mimeType: 'application/octet-stream'});
 }

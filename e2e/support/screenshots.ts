@@ -6,9 +6,9 @@ import {
   MAX_PLACE_NOTE_LENGTH,
 } from '@/api/limits';
 
+import type {MapSeed} from '../../dev/seed/ApiUser';
 import {expect, test} from './fixtures';
 import type {Phone} from './Phone';
-import type {MapSeed} from '../../dev/seed/ApiUser';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const FILLER = ' beside the weatherworn harbourmaster’s workshop';
@@ -56,4 +56,13 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
       .soft(await findSeriousViolations(phone), `${name} in ${colorScheme}`)
       .toEqual([]);
   }
+}
+
+export async function captureOnceVisible(
+  phone: Phone,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, name);
 }
