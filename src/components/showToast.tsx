@@ -18,6 +18,7 @@ interface ToastAction {
 }
 
 let currentToast: unknown;
+let hasAction = false;
 
 export function hideToast(): void {
   if (currentToast) {
@@ -26,10 +27,18 @@ export function hideToast(): void {
   }
 }
 
+/** For a native modal, under which a toast stays visible but cannot be pressed. */
+export function hideActionToast(): void {
+  if (hasAction) {
+    hideToast();
+  }
+}
+
 /** Replaces any visible toast. With `action`, the whole toast is its button. */
 export function showToast(message: string, action?: ToastAction): void {
   hideToast();
   AccessibilityInfo.announceForAccessibility(message);
+  hasAction = action !== undefined;
   currentToast = Toast.show(
     <View
       className="min-h-12 flex-row items-center gap-4 rounded-control bg-text px-4 py-3"

@@ -10,6 +10,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import {LayoutAnimationConfig} from 'react-native-reanimated';
 
+import {hideActionToast} from '@/components/showToast';
 import {FILL_STYLE} from '@/theme/styles';
 import {MOTION_DURATION_MS} from '@/theme/tokens';
 import type {ScreenPoint} from '@/types/mapView';
@@ -36,7 +37,10 @@ export function MapSheet({
   const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
   const [isClosing, setIsClosing] = useState(false);
 
-  useEffect(() => sheetRef.current?.open(), []);
+  useEffect(() => {
+    hideActionToast();
+    sheetRef.current?.open();
+  }, []);
 
   function closeSheet() {
     setIsClosing(true);

@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {fetchMapContent} from '@/api/maps';
 import type {Account, Place, PlaceMap} from '@/api/types';
 import {getSquareAt} from '@/square';
+import {fakeMap} from '@test/fakes/FakeMapView';
 import {advanceTime, press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
 
@@ -92,4 +93,15 @@ test('restores a deleted place with Undo', async () => {
   expect(await fetchPlacesAs(account)).toMatchObject([
     {name: 'Our blanket', note: 'Yellow flag'},
   ]);
+});
+
+test('hides Undo when the Square sheet opens over it', async () => {
+  const place = await openPlace();
+  await press('More actions');
+  await press('Delete place');
+
+  fakeMap.pressGround(place);
+  await advanceTime();
+
+  expect(screen.queryByText('Undo', {includeHiddenElements: true})).toBeNull();
 });
