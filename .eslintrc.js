@@ -74,6 +74,22 @@ module.exports = {
       },
     },
     {
+      files: ['src/screens/**'],
+      rules: {
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: ['**/*Screen/**'],
+                message: 'Move what screens share to screens/shared.',
+              },
+            ],
+          },
+        ],
+      },
+    },
+    {
       files: PLAIN_LAYERS.flat().map(name => `src/${name}/**`),
       excludedFiles: TEST_FILES,
       rules: {

@@ -1,5 +1,5 @@
 import type {ApiClient} from './client';
-import type {Schemas} from './types';
+import type {MapKind, Place, Schemas} from './types';
 
 export type NewPlace = Schemas['PlaceCreateRequest'];
 export type PlaceChanges = Schemas['PlaceUpdateRequest'];
@@ -13,4 +13,9 @@ export async function sendPlaceOperations(
 ): Promise<PlaceOperationResult[]> {
   const body = {operations, sentAt: new Date().toISOString()};
   return (await client.post('/places/batch', body)).data.results;
+}
+
+/** Whether other people see the map but not this place. */
+export function isHiddenFromOthers(place: Place, mapKind: MapKind): boolean {
+  return mapKind !== 'personal' && place.visibility === 'private';
 }

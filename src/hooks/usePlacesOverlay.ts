@@ -1,16 +1,12 @@
 import {useMemo} from 'react';
 
-import type {MapKind, Place, PlaceMap} from '@/api/types';
+import {isHiddenFromOthers} from '@/api/places';
+import type {PlaceMap} from '@/api/types';
 import {buildPlacesOverlay} from '@/basemap';
 import type {MapOverlay} from '@/types/mapView';
 
 import {usePlaces} from './useLocalStore';
 import {useTheme} from './useTheme';
-
-/** Whether other people see the map but not this place. Drawn with a lock. */
-export function isHiddenFromOthers(place: Place, mapKind: MapKind): boolean {
-  return mapKind !== 'personal' && place.visibility === 'private';
-}
 
 export function usePlacesOverlay(
   map: PlaceMap | undefined,

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {showToast} from '@/components/showToast';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
+
+import {useRunEdit} from './useRunEdit';
 
 /** Returns a function that deletes the user's own places and offers Undo. */
 export function useDeletePlaces(): (placeIds: string[]) => void {

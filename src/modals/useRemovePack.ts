@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
-import {useFormatSize} from '@/components/event/useFormatSize';
+import {useFormatSize} from '@/hooks/useFormatSize';
 import {usePackInstaller} from '@/hooks/usePacks';
 import {getStoredBytes, type OfflinePack} from '@/packs';
 

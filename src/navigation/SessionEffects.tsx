@@ -2,11 +2,11 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 
-import {usePackDownloads} from '@/components/event/usePackDownloads';
 import {showToast} from '@/components/showToast';
 import {useSession, useSessionManager} from '@/hooks/useSession';
 
 import {useOpenPendingLink} from './useOpenPendingLink';
+import {usePackDownloads} from './usePackDownloads';
 import type {PendingLink} from './usePendingLink';
 import {usePingNotifications} from './usePingNotifications';
 

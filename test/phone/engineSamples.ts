@@ -6,7 +6,7 @@ import {buildWebLink, parseLink} from '@/links';
 import {unpackArchive} from '@/packs/unpackArchive';
 import {EXPORT_FORMATS, exportPlaces, parsePlaceFile} from '@/placeFiles';
 import {buildWalkGraph, findRoute} from '@/routing';
-import {toTimestamp} from '@/screens/CuratorEventFormScreen/wallClock';
+import {toTimestamp} from '@/screens/shared/curator/wallClock';
 import {normalizeText, resolveLocationQuery} from '@/search';
 import {
   decodeSquareCode,

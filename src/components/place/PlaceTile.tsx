@@ -1,8 +1,8 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Lock from 'lucide-react-native/icons/lock';
 
+import {isHiddenFromOthers} from '@/api/places';
 import type {Place, PlaceMap} from '@/api/types';
-import {isHiddenFromOthers} from '@/hooks/usePlacesOverlay';
 import {MAP_COLORS} from '@/theme/tokens';
 
 import {IconTile} from '../IconTile';

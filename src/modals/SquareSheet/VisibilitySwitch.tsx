@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import type {Place, Visibility} from '@/api/types';
 import {SegmentedControl} from '@/components/SegmentedControl';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
+
+import {useRunEdit} from '../useRunEdit';
 
 interface Props {
   place: Place;

@@ -6,11 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {deleteMap, leaveMap} from '@/api/maps';
 import type {PlaceMap} from '@/api/types';
 import {showToast} from '@/components/showToast';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useSession} from '@/hooks/useSession';
 
 import {useConfirm} from '../useConfirm';
+import {useOnlineAction} from '../useOnlineAction';
 
 interface MapExit {
   request: typeof leaveMap;

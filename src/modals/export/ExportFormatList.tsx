@@ -5,10 +5,10 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Table from 'lucide-react-native/icons/table';
 import {useTranslation} from 'react-i18next';
 
+import {isHiddenFromOthers} from '@/api/places';
 import type {Place, PlaceMap} from '@/api/types';
 import {NavigationRow} from '@/components/NavigationRow';
 import {Notice} from '@/components/Notice';
-import {isHiddenFromOthers} from '@/hooks/usePlacesOverlay';
 import {EXPORT_FORMATS, type ExportFormat} from '@/placeFiles';
 
 import {SheetHeading} from '../SheetHeading';

@@ -6,10 +6,10 @@ import {unpublishGuide} from '@/api/guides';
 import {resetShareLink} from '@/api/maps';
 import type {PlaceMap} from '@/api/types';
 import {showToast} from '@/components/showToast';
-import {useOnlineAction} from '@/components/useOnlineAction';
 
 import {useMapLink} from '../share/useMapLink';
 import {useConfirm} from '../useConfirm';
+import {useOnlineAction} from '../useOnlineAction';
 
 /** The owner's actions that end a map's link. Each asks first. */
 export function useGuideActions() {

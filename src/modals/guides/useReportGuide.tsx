@@ -13,10 +13,10 @@ import {FormTextField} from '@/components/FormTextField';
 import {showToast} from '@/components/showToast';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useTextSchema} from '@/hooks/useTextSchema';
 
 import {SheetHeading} from '../SheetHeading';
+import {useOnlineAction} from '../useOnlineAction';
 import {useShowSheet} from '../useShowSheet';
 
 const REASONS: ReportReason[] = ['privacy', 'offensive', 'spam', 'other'];

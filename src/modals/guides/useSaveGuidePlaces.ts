@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import type {Guide, GuidePlace, PlaceMap} from '@/api/types';
 import {showToast} from '@/components/showToast';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
 
 import {useChooseMap} from '../maps/useChooseMap';
+import {useRunEdit} from '../useRunEdit';
 
 /** Both functions ask for a map, and copy into it the places that it lacks. */
 export function useSaveGuidePlaces(guide: Guide) {

@@ -6,15 +6,15 @@ import {MAX_PLACE_COUNT} from '@/api/limits';
 import type {PlaceMap} from '@/api/types';
 import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
+import {useCanCreateMap} from '@/hooks/useCanCreateMap';
+import {useFormatMapSummary} from '@/hooks/useFormatMapSummary';
 import {useMaps} from '@/hooks/useLocalStore';
 import type {MapDraft} from '@/sync';
 
+import {SheetHeading} from '../SheetHeading';
 import {MapOptionList} from './MapOptionList';
 import {MapTile} from './MapTile';
 import {NewMapForm} from './NewMapForm';
-import {useCanCreateMap} from './useCanCreateMap';
-import {useFormatMapSummary} from './useFormatMapSummary';
-import {SheetHeading} from '../SheetHeading';
 
 export interface MapChooserOptions {
   title: string;

@@ -7,10 +7,10 @@ import {ListRow} from '@/components/ListRow';
 import {UnsyncedTag} from '@/components/place/UnsyncedTag';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
+import {useFormatMapSummary} from '@/hooks/useFormatMapSummary';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 import {MapTile} from './MapTile';
-import {useFormatMapSummary} from './useFormatMapSummary';
 
 interface Props {
   map: PlaceMap;

@@ -8,20 +8,20 @@ import {View} from 'react-native';
 import type {PlaceMap} from '@/api/types';
 import {Button} from '@/components/Button';
 import {EventCover} from '@/components/event/EventCover';
-import {useFormatEventDates} from '@/components/event/useFormatEventDates';
 import {Icon} from '@/components/Icon';
 import {IconButton} from '@/components/IconButton';
 import {ListRow} from '@/components/ListRow';
 import {SectionHeading} from '@/components/SectionHeading';
 import {Text} from '@/components/Text';
 import {useActiveMap} from '@/hooks/useActiveMap';
+import {useCanCreateMap} from '@/hooks/useCanCreateMap';
+import {useFormatEventDates} from '@/hooks/useFormatEventDates';
 import {useMaps} from '@/hooks/useLocalStore';
 import {usePacks} from '@/hooks/usePacks';
 
 import {INITIAL_ROW_COUNT, MapOptionList} from './MapOptionList';
 import {MapRow} from './MapRow';
 import {NoMapsState} from './NoMapsState';
-import {useCanCreateMap} from './useCanCreateMap';
 
 export type SwitcherChoice =
   | {kind: 'activateMap' | 'openDetail'; mapId: string}

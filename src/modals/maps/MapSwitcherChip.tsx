@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
 import {Chip} from '@/components/Chip';
+import {useActivateMap} from '@/hooks/useActivateMap';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {MAP_COLORS} from '@/theme/tokens';
 
-import {MapSwitcher, type SwitcherChoice} from './MapSwitcher';
-import {useActivateMap} from './useActivateMap';
 import {useShowSheet} from '../useShowSheet';
+import {MapSwitcher, type SwitcherChoice} from './MapSwitcher';
 
 export function MapSwitcherChip() {
   const {t} = useTranslation();

@@ -3,10 +3,10 @@ import {View} from 'react-native';
 
 import type {PlaceMap} from '@/api/types';
 import {Button} from '@/components/Button';
-import {useRunEditOnce} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
 import type {MapDraft} from '@/sync';
 
+import {useRunEditOnce} from '../useRunEdit';
 import {MapFields} from './MapFields';
 import {useMapForm} from './useMapForm';
 

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import type {PlaceMap} from '@/api/types';
 import {showToast} from '@/components/showToast';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
 
 import {useConfirm} from '../useConfirm';
+import {useRunEdit} from '../useRunEdit';
 
 /** Returns a function that deletes a personal map or a guide, after a confirmation. */
 export function useDeleteMap(): (map: PlaceMap) => Promise<void> {

@@ -9,12 +9,12 @@ import {Button} from '@/components/Button';
 import {IconTile} from '@/components/IconTile';
 import {NavigationRow} from '@/components/NavigationRow';
 import {Notice} from '@/components/Notice';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 
-import {useMapLink} from './useMapLink';
 import {useCrewActions} from '../crew/useCrewActions';
 import {SheetHeading} from '../SheetHeading';
+import {useOnlineAction} from '../useOnlineAction';
+import {useMapLink} from './useMapLink';
 
 interface Props {
   map: PlaceMap;

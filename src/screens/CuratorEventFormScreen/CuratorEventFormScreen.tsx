@@ -20,6 +20,11 @@ import {useDiscardGuard} from '@/modals/useDiscardGuard';
 import {EventLoader} from '@/screens/shared/curator/components/EventLoader';
 import {useEventAction} from '@/screens/shared/curator/useEventAction';
 import {useFormatArea} from '@/screens/shared/curator/useFormatArea';
+import {
+  formatUtcOffset,
+  getTimeZoneCity,
+  type WallClock,
+} from '@/screens/shared/curator/wallClock';
 import type {ScreenProps} from '@/types/navigation';
 
 import {CoverField} from './components/CoverField';
@@ -32,7 +37,6 @@ import {
 } from './eventFormValues';
 import {useCoverChoice} from './useCoverChoice';
 import {useEventForm} from './useEventForm';
-import {formatUtcOffset, getTimeZoneCity, type WallClock} from './wallClock';
 
 type Props = ScreenProps<'CuratorEventForm'>;
 

@@ -1,14 +1,13 @@
 import isEqual from 'lodash/isEqual';
 
 import type {EventDetails} from '@/api/curator';
-import type {Bbox} from '@/types/geo';
-
 import {
   getDeviceTimeZone,
   toTimestamp,
   toWallClock,
   type WallClock,
-} from './wallClock';
+} from '@/screens/shared/curator/wallClock';
+import type {Bbox} from '@/types/geo';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

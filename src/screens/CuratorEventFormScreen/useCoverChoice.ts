@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ApiError} from '@/api/ApiError';
 import type {ApiClient} from '@/api/client';
 import {MAX_COVER_BYTES, removeCover, uploadCover} from '@/api/curator';
-import {useFormatSize} from '@/components/event/useFormatSize';
+import {useFormatSize} from '@/hooks/useFormatSize';
 import {useServices} from '@/hooks/useServices';
 import type {PickedImage} from '@/types/services';
 

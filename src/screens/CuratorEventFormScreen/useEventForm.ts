@@ -6,10 +6,10 @@ import * as v from 'valibot';
 
 import {MAX_EVENT_TITLE_LENGTH, type CuratorEvent} from '@/api/curator';
 import {useTextSchema} from '@/hooks/useTextSchema';
+import {isSkippedTime, toTimestamp} from '@/screens/shared/curator/wallClock';
 import type {RouteParams} from '@/types/navigation';
 
 import {getInitialValues, type EventFormValues} from './eventFormValues';
-import {isSkippedTime, toTimestamp} from './wallClock';
 
 const WALL_CLOCK_SCHEMA = v.object({date: v.string(), time: v.string()});
 const SCHEDULE_PATHS = [['start'], ['end'], ['timeZone']] as const;

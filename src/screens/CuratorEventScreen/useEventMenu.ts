@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 
 import {deleteEvent, withdrawEvent, type CuratorEvent} from '@/api/curator';
 import {showToast} from '@/components/showToast';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useConfirm} from '@/modals/useConfirm';
+import {useOnlineAction} from '@/modals/useOnlineAction';
 import {useShowMenu} from '@/modals/useShowMenu';
 import {QUERY_KEYS} from '@/screens/shared/curator/queries';
 import {useEventAction} from '@/screens/shared/curator/useEventAction';

@@ -5,10 +5,10 @@ import unionBy from 'lodash/unionBy';
 import {v4 as createUuid} from 'uuid';
 
 import {
+  type DrawnPath,
   MAX_FACILITY_COUNT,
   MAX_PATH_COUNT,
   MAX_PATH_POINT_COUNT,
-  type DrawnPath,
 } from '@/api/curator';
 import type {Facility, FacilityCategory} from '@/api/events';
 import type {ImportedPlace, ParsedPlaceFile} from '@/placeFiles';
@@ -31,7 +31,7 @@ export interface ImportRow extends Omit<Facility, 'category'> {
 }
 
 /** The ids are fixed here, so that a retried import adds nothing twice. */
-export interface ImportPlan {
+export interface EventImportPlan {
   file: ParsedPlaceFile;
   rows: ImportRow[];
   /** One for each of `file.unresolved`, in case the curator finds it. */
@@ -67,7 +67,7 @@ export function createRow(
 export function buildImportPlan(
   file: ParsedPlaceFile,
   currentContents: EventContents,
-): ImportPlan {
+): EventImportPlan {
   const lines = file.lines.flatMap(splitLine);
   const newPlaces = differenceBy(
     file.places,

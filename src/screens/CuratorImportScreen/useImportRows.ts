@@ -6,20 +6,20 @@ import {FACILITY_ICONS} from '@/components/event/facilityIcons';
 import {useShowMenu} from '@/modals/useShowMenu';
 import {FACILITY_CATEGORIES} from '@/packs';
 import {createImportedPlace} from '@/placeFiles';
+import type {FoundSquares} from '@/screens/shared/fileImport/useFoundSquares';
 import {getSquareCenter} from '@/square';
 
 import {
   createRow,
+  type EventImportPlan,
   hasCategory,
-  type ImportPlan,
   type ImportRow,
 } from './importPlan';
-import type {FoundSquares} from '../ImportPlacesScreen/useFoundSquares';
 
 type CategoryChoices = Record<string, Pick<ImportRow, 'category'>>;
 
 function getFoundRows(
-  {file, unresolvedIds}: ImportPlan,
+  {file, unresolvedIds}: EventImportPlan,
   foundSquares: FoundSquares,
 ): ImportRow[] {
   return file.unresolved.flatMap((place, index) => {
@@ -31,7 +31,10 @@ function getFoundRows(
   });
 }
 
-export function useImportRows(plan: ImportPlan, foundSquares: FoundSquares) {
+export function useImportRows(
+  plan: EventImportPlan,
+  foundSquares: FoundSquares,
+) {
   const {t} = useTranslation();
   const showMenu = useShowMenu();
   const [choices, setChoices] = useState<CategoryChoices>();

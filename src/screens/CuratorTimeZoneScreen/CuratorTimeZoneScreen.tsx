@@ -6,12 +6,12 @@ import {ListRow} from '@/components/ListRow';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {Text} from '@/components/Text';
 import {SearchableList} from '@/screens/shared/curator/components/SearchableList';
-import type {ScreenProps} from '@/types/navigation';
-
 import {
   formatUtcOffset,
   getDeviceTimeZone,
-} from '../CuratorEventFormScreen/wallClock';
+} from '@/screens/shared/curator/wallClock';
+import type {ScreenProps} from '@/types/navigation';
+
 import {listTimeZoneOptions} from './timeZoneOptions';
 
 export function CuratorTimeZoneScreen({

@@ -2,7 +2,7 @@ import {rawTimeZones} from '@vvo/tzdb';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
-import {getTimeZoneCity} from '../CuratorEventFormScreen/wallClock';
+import {getTimeZoneCity} from '@/screens/shared/curator/wallClock';
 
 interface TimeZoneOption {
   /** The IANA name. */

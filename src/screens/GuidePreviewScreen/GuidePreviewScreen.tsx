@@ -7,9 +7,8 @@ import {EmptyState} from '@/components/EmptyState';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {useMap, usePlaces} from '@/hooks/useLocalStore';
 import {useAccount} from '@/hooks/useSession';
+import {GuideReader} from '@/screens/shared/GuideReader/GuideReader';
 import type {ScreenProps} from '@/types/navigation';
-
-import {GuideReader} from '../GuideScreen/components/GuideReader';
 
 export function GuidePreviewScreen({
   navigation,

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {showToast} from '@/components/showToast';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useLocalStore} from '@/hooks/useLocalStore';
 import {useSession} from '@/hooks/useSession';
+import {useRunEdit} from '@/modals/useRunEdit';
 import type {ImportedPlace} from '@/placeFiles';
 import {getSquareAt} from '@/square';
 import type {MapDraft} from '@/sync';

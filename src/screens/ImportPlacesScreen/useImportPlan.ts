@@ -9,9 +9,8 @@ import {
   type ParsedPlaceFile,
   removeDuplicates,
 } from '@/placeFiles';
+import type {FoundSquares} from '@/screens/shared/fileImport/useFoundSquares';
 import {getSquareCenter} from '@/square';
-
-import type {FoundSquares} from './useFoundSquares';
 
 export type ImportPlan = ReturnType<typeof useImportPlan>;
 

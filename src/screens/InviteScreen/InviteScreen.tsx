@@ -8,7 +8,7 @@ import {ListRow} from '@/components/ListRow';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {useMap, useMembers} from '@/hooks/useLocalStore';
 import {MapTile} from '@/modals/maps/MapTile';
-import {MissingMapState} from '@/modals/maps/MissingMapState';
+import {MissingMapState} from '@/screens/shared/MissingMapState';
 import type {ScreenProps} from '@/types/navigation';
 
 import {InviteLink} from './components/InviteLink';

@@ -2,8 +2,8 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {createInvite, fetchInvites, revokeInvite} from '@/api/invites';
 import type {Invite} from '@/api/types';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useSession} from '@/hooks/useSession';
+import {useOnlineAction} from '@/modals/useOnlineAction';
 
 /** The open invites of a map. The first load creates one if there is none. */
 export function useOpenInvites(mapId: string) {

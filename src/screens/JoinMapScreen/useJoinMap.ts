@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {isRefusal} from '@/api/ApiError';
 import {joinMap} from '@/api/invites';
 import {showToast} from '@/components/showToast';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
 import {useOfferNotifications} from '@/modals/useOfferNotifications';
+import {useOnlineAction} from '@/modals/useOnlineAction';
 
 export function useJoinMap(token: string, onRefusal: () => void) {
   const {t} = useTranslation();

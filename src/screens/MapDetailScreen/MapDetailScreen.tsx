@@ -4,9 +4,9 @@ import {useEffect, useState} from 'react';
 import type {PlaceMap} from '@/api/types';
 import {useMap} from '@/hooks/useLocalStore';
 import {getAllowedActions} from '@/modals/maps/getAllowedActions';
-import {MissingMapState} from '@/modals/maps/MissingMapState';
 import {useMapActions} from '@/modals/maps/useMapActions';
 import {useShowMenu} from '@/modals/useShowMenu';
+import {MissingMapState} from '@/screens/shared/MissingMapState';
 import type {ScreenProps} from '@/types/navigation';
 
 import {MapDetail} from './components/MapDetail';

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import type {Place, Visibility} from '@/api/types';
 import {showToast} from '@/components/showToast';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
+import {useRunEdit} from '@/modals/useRunEdit';
 
 /** Returns a function that changes who sees the user's own places. Sharing offers Undo. */
 export function useChangeVisibility(): (

@@ -3,10 +3,10 @@ import {useMemo} from 'react';
 
 import {accountStorageAtom, createStoredAtom} from '@/atoms/storage';
 import {usePlaces} from '@/hooks/useLocalStore';
+import {useMapCenter} from '@/hooks/useMapCenter';
 import {createTextIndex, searchTextIndex} from '@/search';
 
 import {sortPlaces, type PlaceOrder} from './sortPlaces';
-import {useMapCenter} from './useMapCenter';
 
 export const placeOrderAtom = createStoredAtom<PlaceOrder>(
   accountStorageAtom,

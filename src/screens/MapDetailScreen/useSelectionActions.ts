@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import type {PlaceMap, Visibility} from '@/api/types';
 import {VISIBILITY_ICONS} from '@/components/place/VisibilityTag';
 import {showToast} from '@/components/showToast';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useSession} from '@/hooks/useSession';
 import {useChooseMap} from '@/modals/maps/useChooseMap';
 import {useDeletePlaces} from '@/modals/useDeletePlaces';
+import {useRunEdit} from '@/modals/useRunEdit';
 import {useShowMenu} from '@/modals/useShowMenu';
 
 import {useChangeVisibility} from './useChangeVisibility';

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@/components/IconButton';
 import {useMapSource} from '@/hooks/useMapSource';
+import {MapScene} from '@/screens/shared/MapScene/MapScene';
+import {useMapScene} from '@/screens/shared/MapScene/useMapScene';
 import type {ScreenProps} from '@/types/navigation';
 
-import {MapScene} from '../MapScene/MapScene';
-import {useMapScene} from '../MapScene/useMapScene';
 import {HomeFooter} from './components/HomeFooter';
 import {HomeHeader} from './components/HomeHeader';
 import {useInitialView} from './useInitialView';

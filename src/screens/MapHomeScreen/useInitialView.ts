@@ -4,8 +4,7 @@ import {getBboxCenter, getBboxOfPoints} from '@/geo';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useBasemap} from '@/hooks/useBasemap';
 import {useLocalStore, usePlaces} from '@/hooks/useLocalStore';
-
-import type {MapSceneState} from '../MapScene/useMapScene';
+import type {MapSceneState} from '@/screens/shared/MapScene/useMapScene';
 
 /**
  * The active map's places, else the default view. On a newly signed-in device

@@ -5,9 +5,9 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {ScreenTitle} from '@/components/ScreenTitle';
+import {useCanCreateMap} from '@/hooks/useCanCreateMap';
 import {useMaps} from '@/hooks/useLocalStore';
 import {NoMapsState} from '@/modals/maps/NoMapsState';
-import {useCanCreateMap} from '@/modals/maps/useCanCreateMap';
 import type {ScreenProps} from '@/types/navigation';
 
 import {MapList} from './components/MapList';

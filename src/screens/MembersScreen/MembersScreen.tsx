@@ -17,7 +17,7 @@ import {SkeletonRows} from '@/components/Skeleton';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useMap, useMembers, usePlaces} from '@/hooks/useLocalStore';
 import {useCrewActions} from '@/modals/crew/useCrewActions';
-import {MissingMapState} from '@/modals/maps/MissingMapState';
+import {MissingMapState} from '@/screens/shared/MissingMapState';
 import type {ScreenProps} from '@/types/navigation';
 
 import {MemberRow} from './components/MemberRow';

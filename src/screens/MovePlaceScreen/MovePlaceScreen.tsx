@@ -14,13 +14,13 @@ import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {NudgeArrows} from '@/components/place/NudgeArrows';
 import {SquareSummary} from '@/components/place/SquareSummary';
-import {useRunEdit} from '@/components/useRunEdit';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useMapSource} from '@/hooks/useMapSource';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
 import {useSession} from '@/hooks/useSession';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
 import {useSquareOfCode} from '@/hooks/useSquareOfCode';
+import {useRunEdit} from '@/modals/useRunEdit';
 import {
   encodeSquareCode,
   getSquareAt,

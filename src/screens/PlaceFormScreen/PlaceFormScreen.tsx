@@ -9,11 +9,11 @@ import {FormTextField} from '@/components/FormTextField';
 import {AlreadySavedNotice} from '@/components/place/AlreadySavedNotice';
 import {SquareSummary} from '@/components/place/SquareSummary';
 import {ScreenFrame} from '@/components/ScreenFrame';
-import {useRunEditOnce} from '@/components/useRunEdit';
 import {useMap, usePlace} from '@/hooks/useLocalStore';
 import {useReverseLookup} from '@/hooks/useReverseLookup';
 import {useSquareOfCode} from '@/hooks/useSquareOfCode';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
+import {useRunEditOnce} from '@/modals/useRunEdit';
 import type {ScreenProps} from '@/types/navigation';
 
 import {MapField} from './components/MapField';

@@ -8,11 +8,11 @@ import * as v from 'valibot';
 import {publishGuide} from '@/api/guides';
 import {MAX_INTRODUCTION_LENGTH} from '@/api/limits';
 import type {Place, PlaceMap} from '@/api/types';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useTextSchema} from '@/hooks/useTextSchema';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
+import {useOnlineAction} from '@/modals/useOnlineAction';
 
-import {usePlaceSelection} from './usePlaceSelection';
+import {useGuideSelection} from './useGuideSelection';
 
 export interface GuideDetails {
   introduction: string;
@@ -36,7 +36,7 @@ export function useGuideDraft(
   // The pull that follows publishing changes the kind before `onPublished` runs.
   const [initialKind] = useState(map.kind);
   const isUpdate = initialKind === 'publicGuide' && map.kind === 'publicGuide';
-  const selection = usePlaceSelection(places);
+  const selection = useGuideSelection(places);
   const placeIds = selection.selectedPlaces.map(place => place.id);
 
   const schema = v.object({

@@ -3,14 +3,14 @@ import {useMemo} from 'react';
 import type {SearchResult} from '@/api/types';
 import {useInstalledPacks} from '@/hooks/usePacks';
 import {
-  resolveLocationQuery,
   type LocationMatch,
   type LocationProblem,
+  resolveLocationQuery,
 } from '@/search';
 
 import {isSameName} from './findExactItem';
 import type {DeviceItems} from './useDeviceItems';
-import {useGazetteerLookup, type SearchInput} from './useGazetteerLookup';
+import {type SearchInput, useGazetteerLookup} from './useGazetteerLookup';
 
 /** Holds any shared message or map link, and keeps a huge paste from blocking the screen. */
 const MAX_PARSED_LENGTH = 2000;
@@ -41,11 +41,13 @@ function findNamedPlace(
   results: SearchResult[],
   placeName: string,
 ): SearchResult | undefined {
-  const namesakes = results.filter(({name}) => isSameName(name, placeName));
-  const settlements = SETTLEMENT_CATEGORIES.flatMap(category =>
-    namesakes.filter(result => result.category === category),
+  const sameNameResults = results.filter(({name}) =>
+    isSameName(name, placeName),
   );
-  return settlements[0] ?? namesakes[0] ?? results[0];
+  const settlements = SETTLEMENT_CATEGORIES.flatMap(category =>
+    sameNameResults.filter(result => result.category === category),
+  );
+  return settlements[0] ?? sameNameResults[0] ?? results[0];
 }
 
 /** The squares that the text gives as an address, coordinates or a map link. */

@@ -12,11 +12,11 @@ import {ScreenFrame} from '@/components/ScreenFrame';
 import {ScreenTitle} from '@/components/ScreenTitle';
 import {showToast} from '@/components/showToast';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
+import {useRequestCode} from '@/hooks/useRequestCode';
 import {useServices} from '@/hooks/useServices';
 import {useSessionManager} from '@/hooks/useSession';
 import type {ScreenProps} from '@/types/navigation';
 
-import {useRequestCode} from '../SignInScreen/useRequestCode';
 import {CodeField} from './components/CodeField';
 import {ResendButton} from './components/ResendButton';
 import {CODE_LENGTH, extractCode} from './extractCode';

@@ -23,6 +23,7 @@ import {useActivePings} from '@/hooks/usePings';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
 import {usePickNearest} from '@/modals/usePickNearest';
 import {findPacksAt} from '@/packs';
+import {usePingMarkers} from '@/screens/shared/MapScene/pings/usePingMarkers';
 import {getSquareAt, getSquareCenter} from '@/square';
 import type {ScreenProps} from '@/types/navigation';
 
@@ -31,7 +32,6 @@ import {StartChooser} from './components/StartChooser';
 import {useRouteOverlay} from './useRouteOverlay';
 import {useRouteStart} from './useRouteStart';
 import {useWalkPlan} from './useWalkPlan';
-import {usePingMarkers} from '../MapScene/pings/usePingMarkers';
 
 const INITIAL_ZOOM = 16;
 const NO_FACILITIES: Facility[] = [];

@@ -6,9 +6,9 @@ import {useTranslation} from 'react-i18next';
 
 import {SheetHeading} from '@/modals/SheetHeading';
 import {useShowSheet} from '@/modals/useShowSheet';
+import type {WallClock} from '@/screens/shared/curator/wallClock';
 
 import type {EventFormValues} from '../eventFormValues';
-import type {WallClock} from '../wallClock';
 import {DatePicker, type DateRange} from './DatePicker';
 import {PickerButton, PickerField} from './PickerField';
 import {TimePicker} from './TimePicker';

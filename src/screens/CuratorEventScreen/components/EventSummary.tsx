@@ -7,10 +7,10 @@ import {View} from 'react-native';
 
 import type {CuratorEvent} from '@/api/curator';
 import {ActionTile} from '@/components/ActionTile';
-import {useFormatEventDates} from '@/components/event/useFormatEventDates';
-import {useFormatSize} from '@/components/event/useFormatSize';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
+import {useFormatEventDates} from '@/hooks/useFormatEventDates';
+import {useFormatSize} from '@/hooks/useFormatSize';
 import {
   EventStatusTag,
   getPublicationStatus,

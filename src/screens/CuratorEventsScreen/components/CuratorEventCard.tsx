@@ -4,10 +4,10 @@ import {View} from 'react-native';
 
 import type {CuratorEvent} from '@/api/curator';
 import {EventCover} from '@/components/event/EventCover';
-import {useFormatEventDates} from '@/components/event/useFormatEventDates';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import {useFormatEventDates} from '@/hooks/useFormatEventDates';
 import {
   EventStatusTag,
   getDisplayStatus,

@@ -7,8 +7,9 @@ import {Notice} from '@/components/Notice';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
 
-import {findExceededLimit, type EventContents} from '../importPlan';
-import {useDescribeContents, useImportAction} from '../useImportAction';
+import {type EventContents, findExceededLimit} from '../importPlan';
+import {useDescribeContents} from '../useDescribeContents';
+import {useImportAction} from '../useImportAction';
 
 interface Props {
   eventId: string;

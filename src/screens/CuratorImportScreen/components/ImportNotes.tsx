@@ -4,10 +4,10 @@ import {Notice} from '@/components/Notice';
 import {isInBbox} from '@/geo';
 import type {Bbox} from '@/types/geo';
 
-import type {ImportPlan} from '../importPlan';
+import type {EventImportPlan} from '../importPlan';
 
 interface Props {
-  plan: ImportPlan;
+  plan: EventImportPlan;
   bbox: Bbox;
 }
 

@@ -14,11 +14,15 @@ import {Text} from '@/components/Text';
 import {isInBbox} from '@/geo';
 import {MapHeaderFrame} from '@/screens/shared/curator/components/MapHeaderFrame';
 import {mergePaths} from '@/screens/shared/curator/eventPaths';
+import {AdjustmentList} from '@/screens/shared/fileImport/AdjustmentList';
+import {UnresolvedRow} from '@/screens/shared/fileImport/UnresolvedRow';
+import {useFoundSquares} from '@/screens/shared/fileImport/useFoundSquares';
 
-import {AdjustmentList} from '../../ImportPlacesScreen/components/AdjustmentList';
-import {UnresolvedRow} from '../../ImportPlacesScreen/components/UnresolvedRow';
-import {useFoundSquares} from '../../ImportPlacesScreen/useFoundSquares';
-import {hasCategory, type EventContents, type ImportPlan} from '../importPlan';
+import {
+  type EventContents,
+  type EventImportPlan,
+  hasCategory,
+} from '../importPlan';
 import {useImportRows} from '../useImportRows';
 import {ImportFooter} from './ImportFooter';
 import {ImportNotes} from './ImportNotes';
@@ -28,7 +32,7 @@ interface Props {
   event: CuratorEvent;
   currentContents: EventContents;
   fileName: string;
-  plan: ImportPlan;
+  plan: EventImportPlan;
 }
 
 export function ImportPreview({event, currentContents, fileName, plan}: Props) {

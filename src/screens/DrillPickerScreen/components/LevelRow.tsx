@@ -10,7 +10,7 @@ import {CELL_LEVELS, CELL_SIZES_M, type CellLevel} from '@/square';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 // The rows stay small enough that the map keeps room for a whole cell.
-const MAX_FONT_SCALE = 1.5;
+const MAX_ROW_FONT_SCALE = 1.5;
 const TALL_WINDOW_HEIGHT = 800;
 
 interface Props {
@@ -37,13 +37,13 @@ export function LevelRow({level, isCurrent, onReopen}: Props) {
       <Text
         variant="bodyStrong"
         tone={isUpcoming ? 'muted' : 'default'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
         {t(`drill.level.${level}`)}
       </Text>
       <Text
         variant="detail"
         tone="muted"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
         className="-mx-1">
         {formatDistance(CELL_SIZES_M[level])}
       </Text>
@@ -51,7 +51,7 @@ export function LevelRow({level, isCurrent, onReopen}: Props) {
         <Text
           variant="label"
           tone="brand"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
           className="flex-1 text-right">
           {isFinished ? t('drill.change') : t(`drill.hint.${level}`)}
         </Text>

@@ -12,15 +12,15 @@ import {usePackSource} from '@/hooks/useMapSource';
 import {MapSwitcherChip} from '@/modals/maps/MapSwitcherChip';
 import {usePickNearest} from '@/modals/usePickNearest';
 import type {InstalledPack} from '@/packs';
+import {MapScene} from '@/screens/shared/MapScene/MapScene';
+import {useMapScene} from '@/screens/shared/MapScene/useMapScene';
 import {getSquareAt} from '@/square';
 import type {LatLon} from '@/types/geo';
 
+import {useInitialCamera} from '../useInitialCamera';
 import {FacilityFilter} from './FacilityFilter';
 import {FacilityHeading} from './FacilityHeading';
 import {NearestFacilityCard} from './NearestFacilityCard';
-import {MapScene} from '../../MapScene/MapScene';
-import {useMapScene} from '../../MapScene/useMapScene';
-import {useInitialCamera} from '../useInitialCamera';
 
 function createSelection(facility: Facility): SquareSelection {
   const {id, name} = facility;

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {formatMegabytes, useFormatSize} from '@/components/event/useFormatSize';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Text} from '@/components/Text';
+import {formatMegabytes, useFormatSize} from '@/hooks/useFormatSize';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import type {OfflinePack} from '@/packs';
 
 // Unpacking fills the rest of the bar.
-const DOWNLOAD_SHARE = 0.85;
+const DOWNLOAD_FRACTION = 0.85;
 
 export function DownloadProgress({pack}: {pack: OfflinePack}) {
   const {t} = useTranslation();
@@ -16,8 +16,8 @@ export function DownloadProgress({pack}: {pack: OfflinePack}) {
   const isOnline = useIsOnline();
   const {event, state, bytesDone, unpackedPercent} = pack;
   const fraction =
-    DOWNLOAD_SHARE * Math.min(bytesDone / event.packSizeBytes, 1) +
-    (1 - DOWNLOAD_SHARE) * ((unpackedPercent ?? 0) / 100);
+    DOWNLOAD_FRACTION * Math.min(bytesDone / event.packSizeBytes, 1) +
+    (1 - DOWNLOAD_FRACTION) * ((unpackedPercent ?? 0) / 100);
 
   function getCaption(): string {
     if (state === 'queued') {

@@ -7,12 +7,12 @@ import {View} from 'react-native';
 import type {EventMap} from '@/api/events';
 import {Button} from '@/components/Button';
 import {EventCover} from '@/components/event/EventCover';
-import {useFormatEventDates} from '@/components/event/useFormatEventDates';
-import {useFormatSize} from '@/components/event/useFormatSize';
 import {IconButton} from '@/components/IconButton';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
+import {useFormatEventDates} from '@/hooks/useFormatEventDates';
+import {useFormatSize} from '@/hooks/useFormatSize';
 import {useRemovePack} from '@/modals/useRemovePack';
 import type {OfflinePack} from '@/packs';
 

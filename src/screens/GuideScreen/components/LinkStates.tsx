@@ -1,20 +1,17 @@
-import {useAtomValue} from 'jotai';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Lock from 'lucide-react-native/icons/lock';
 import Unlink from 'lucide-react-native/icons/unlink';
 import {useTranslation} from 'react-i18next';
 
 import type {Guide} from '@/api/types';
-import {mapCenterAtom} from '@/atoms/mapCenter';
 import {EmptyState} from '@/components/EmptyState';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
-import {useBasemap} from '@/hooks/useBasemap';
+import {useMapCenter} from '@/hooks/useMapCenter';
 
 function useBrowseAction() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {defaultCamera} = useBasemap();
-  const mapCenter = useAtomValue(mapCenterAtom) ?? defaultCamera.center;
+  const mapCenter = useMapCenter();
   return {
     label: t('guides.reader.browse'),
     onPress: () => navigation.popTo('Guides', {mapCenter}),

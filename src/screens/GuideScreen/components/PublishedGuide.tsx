@@ -9,8 +9,8 @@ import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useReportGuide} from '@/modals/guides/useReportGuide';
 import {useSaveGuidePlaces} from '@/modals/guides/useSaveGuidePlaces';
 import {useMapLink} from '@/modals/share/useMapLink';
+import {GuideReader} from '@/screens/shared/GuideReader/GuideReader';
 
-import {GuideReader} from './GuideReader';
 import {PlaceActions} from './PlaceActions';
 
 interface Props {

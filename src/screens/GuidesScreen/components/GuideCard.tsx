@@ -2,14 +2,14 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Byline} from '@/components/guide/Byline';
+import {GuideCover} from '@/components/guide/GuideCover';
 import {Skeleton} from '@/components/Skeleton';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {useFormatDistance} from '@/hooks/useFormatDistance';
 
-import {GuideCover} from './GuideCover';
-import {Byline} from '../../GuideScreen/components/Byline';
 import type {DirectoryEntry} from '../useGuideDirectory';
 
 const CARD_CLASSES =

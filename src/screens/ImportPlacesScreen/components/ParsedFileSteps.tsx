@@ -1,6 +1,6 @@
 import type {ParsedPlaceFile} from '@/placeFiles';
+import {useFoundSquares} from '@/screens/shared/fileImport/useFoundSquares';
 
-import {useFoundSquares} from '../useFoundSquares';
 import {useImport} from '../useImport';
 import {PreviewStep} from './PreviewStep';
 import {ResultStep} from './ResultStep';

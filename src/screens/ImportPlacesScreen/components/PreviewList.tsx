@@ -10,11 +10,10 @@ import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {SectionHeading} from '@/components/SectionHeading';
 import type {ImportedPlace, UnresolvedPlace} from '@/placeFiles';
+import {UnresolvedRow} from '@/screens/shared/fileImport/UnresolvedRow';
+import type {FoundSquares} from '@/screens/shared/fileImport/useFoundSquares';
 import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
 import {MAP_COLORS} from '@/theme/tokens';
-
-import type {FoundSquares} from '../useFoundSquares';
-import {UnresolvedRow} from './UnresolvedRow';
 
 /** Keeps the title field and its error above the footer, which rides on the keyboard. */
 const KEYBOARD_OFFSET = 140;

@@ -11,11 +11,11 @@ import {
   type ImportedPlace,
   type ParsedPlaceFile,
 } from '@/placeFiles';
+import {AdjustmentList} from '@/screens/shared/fileImport/AdjustmentList';
+import type {FoundSquares} from '@/screens/shared/fileImport/useFoundSquares';
 
-import type {FoundSquares} from '../useFoundSquares';
 import type {ImportTarget} from '../useImport';
 import {useImportPlan} from '../useImportPlan';
-import {AdjustmentList} from './AdjustmentList';
 import {FileSummary} from './FileSummary';
 import {ImportFrame} from './ImportFrame';
 import {PlanNotices} from './PlanNotices';

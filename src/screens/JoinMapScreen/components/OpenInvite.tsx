@@ -14,12 +14,12 @@ import {ScreenFrame} from '@/components/ScreenFrame';
 import {ScreenTitle} from '@/components/ScreenTitle';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
+import {useCanCreateMap} from '@/hooks/useCanCreateMap';
 import {useAccount} from '@/hooks/useSession';
-import {useCanCreateMap} from '@/modals/maps/useCanCreateMap';
 import {MAP_COLORS} from '@/theme/tokens';
 
-import {CrewArtwork} from './CrewArtwork';
 import {useJoinMap} from '../useJoinMap';
+import {CrewArtwork} from './CrewArtwork';
 
 const TERMS = [
   {name: 'private', icon: Lock, tone: 'brand'},

@@ -9,13 +9,12 @@ import type {MapCanvasHandle} from '@/components/map/types';
 import {Touchable} from '@/components/Touchable';
 import {getBboxCenter, getBboxOfPoints} from '@/geo';
 import {usePlaces} from '@/hooks/useLocalStore';
+import {useMapCenter} from '@/hooks/useMapCenter';
 import {useMapSource} from '@/hooks/useMapSource';
 import {usePlacesOverlay} from '@/hooks/usePlacesOverlay';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
 import {RADII} from '@/theme/tokens';
 import type {MapOverlay} from '@/types/mapView';
-
-import {useMapCenter} from '../useMapCenter';
 
 const WINDOW_HEIGHT_FRACTION = 0.3;
 const EMPTY_MAP_ZOOM = 14;

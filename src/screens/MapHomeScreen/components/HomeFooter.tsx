@@ -8,10 +8,10 @@ import {useActiveMap} from '@/hooks/useActiveMap';
 import {useLocalStore, usePlaces} from '@/hooks/useLocalStore';
 import {useActivePings} from '@/hooks/usePings';
 import {useSyncStatus} from '@/hooks/useSyncStatus';
+import type {MapSceneState} from '@/screens/shared/MapScene/useMapScene';
 import {FLOATING_STYLE} from '@/theme/styles';
 
 import {PlaceCarousel} from './PlaceCarousel';
-import type {MapSceneState} from '../../MapScene/useMapScene';
 
 // Below this height, a ping card and the place cards would leave no map.
 const SHORT_WINDOW_HEIGHT = 700;

@@ -8,11 +8,11 @@ import type {PlaceMap} from '@/api/types';
 import {DraggableList} from '@/components/DraggableList';
 import {DragHandle} from '@/components/DragHandle';
 import {IconButton} from '@/components/IconButton';
+import {useActivateMap} from '@/hooks/useActivateMap';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {getAllowedActions} from '@/modals/maps/getAllowedActions';
 import {MapRow} from '@/modals/maps/MapRow';
-import {useActivateMap} from '@/modals/maps/useActivateMap';
 import {useMapActions} from '@/modals/maps/useMapActions';
 import {useShowMenu} from '@/modals/useShowMenu';
 

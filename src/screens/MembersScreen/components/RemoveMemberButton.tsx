@@ -5,8 +5,8 @@ import {removeMember} from '@/api/maps';
 import type {Member} from '@/api/types';
 import {IconButton} from '@/components/IconButton';
 import {showToast} from '@/components/showToast';
-import {useOnlineAction} from '@/components/useOnlineAction';
 import {useConfirm} from '@/modals/useConfirm';
+import {useOnlineAction} from '@/modals/useOnlineAction';
 
 interface Props {
   mapId: string;

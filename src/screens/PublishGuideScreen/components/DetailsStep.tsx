@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Eye from 'lucide-react-native/icons/eye';
 import Link from 'lucide-react-native/icons/link';
-import {useController, type Control} from 'react-hook-form';
+import {type Control, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -16,7 +16,7 @@ import {Text} from '@/components/Text';
 import {useAccount} from '@/hooks/useSession';
 
 import type {GuideDetails} from '../useGuideDraft';
-import type {PlaceSelection} from '../usePlaceSelection';
+import type {GuideSelection} from '../useGuideSelection';
 
 const AUDIENCES = [
   {name: 'unlisted', icon: Link, isListed: false},
@@ -25,7 +25,7 @@ const AUDIENCES = [
 
 interface Props {
   map: PlaceMap;
-  selection: PlaceSelection;
+  selection: GuideSelection;
   control: Control<GuideDetails>;
 }
 

@@ -10,13 +10,13 @@ import type {MapColour, Place} from '@/api/types';
 import {DraggableList} from '@/components/DraggableList';
 import {DragHandle} from '@/components/DragHandle';
 import {EmptyState} from '@/components/EmptyState';
+import {NumberTile} from '@/components/guide/NumberTile';
 import {ListRow} from '@/components/ListRow';
 import {SheetHeading} from '@/modals/SheetHeading';
 import {useShowMenu} from '@/modals/useShowMenu';
 import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
 
-import {NumberTile} from '../../GuideScreen/components/NumberTile';
-import type {PlaceSelection} from '../usePlaceSelection';
+import type {GuideSelection} from '../useGuideSelection';
 
 function getAvailableMoves(index: number, lastIndex: number) {
   const moves = [
@@ -29,7 +29,7 @@ function getAvailableMoves(index: number, lastIndex: number) {
 }
 
 interface Props {
-  selection: PlaceSelection;
+  selection: GuideSelection;
   color: MapColour;
   onChoosePlaces: () => void;
 }

@@ -1,9 +1,8 @@
 import type {Place} from '@/api/types';
 import {CheckMark} from '@/components/CheckMark';
+import {PlaceText} from '@/components/guide/PlaceText';
 import {VisibilityTag} from '@/components/place/VisibilityTag';
 import {Touchable} from '@/components/Touchable';
-
-import {PlaceText} from '../../GuideScreen/components/PlaceText';
 
 interface Props {
   place: Place;

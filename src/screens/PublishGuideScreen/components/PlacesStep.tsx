@@ -10,12 +10,12 @@ import {SectionHeading} from '@/components/SectionHeading';
 import {SheetHeading} from '@/modals/SheetHeading';
 import {createTextIndex, searchTextIndex} from '@/search';
 
+import type {GuideSelection} from '../useGuideSelection';
 import {PlaceCheckRow} from './PlaceCheckRow';
-import type {PlaceSelection} from '../usePlaceSelection';
 
 const MIN_SEARCHABLE_COUNT = 12;
 
-export function PlacesStep({selection}: {selection: PlaceSelection}) {
+export function PlacesStep({selection}: {selection: GuideSelection}) {
   const {places, selectedPlaces, isSelected, setSelected} = selection;
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {GuideCover} from '@/components/guide/GuideCover';
 import {LinkCard} from '@/components/LinkCard';
 import {Notice} from '@/components/Notice';
 import {ScreenFrame} from '@/components/ScreenFrame';
@@ -10,7 +11,6 @@ import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useServices} from '@/hooks/useServices';
 import {buildWebLink} from '@/links';
 
-import {GuideCover} from '../../GuidesScreen/components/GuideCover';
 import type {PublishResult} from '../useGuideDraft';
 
 // In a shorter window, the cover would push Copy link and Share out of view.

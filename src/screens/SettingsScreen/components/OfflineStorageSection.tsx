@@ -4,13 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 
 import {EventCover} from '@/components/event/EventCover';
-import {useFormatSize} from '@/components/event/useFormatSize';
 import {IconButton} from '@/components/IconButton';
 import {ListRow} from '@/components/ListRow';
 import {NavigationRow} from '@/components/NavigationRow';
 import {SectionHeading} from '@/components/SectionHeading';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
+import {useFormatSize} from '@/hooks/useFormatSize';
 import {usePacks} from '@/hooks/usePacks';
 import {useRemovePack} from '@/modals/useRemovePack';
 import {getStoredBytes, type OfflinePack} from '@/packs';

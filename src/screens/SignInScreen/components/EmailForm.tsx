@@ -9,8 +9,7 @@ import {Button} from '@/components/Button';
 import {FormTextField} from '@/components/FormTextField';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
-
-import {useRequestCode} from '../useRequestCode';
+import {useRequestCode} from '@/hooks/useRequestCode';
 
 export function EmailForm({initialEmail}: {initialEmail: string}) {
   const {t} = useTranslation();

@@ -17,8 +17,8 @@ import type {Destination} from '../types';
 import type {RouteStartState} from '../useRouteStart';
 import type {WalkPlan} from '../useWalkPlan';
 import {MapsAppFallback} from './MapsAppFallback';
-import {PanelHeading} from './PanelHeading';
 import {RouteEnds} from './RouteEnds';
+import {RouteHeading} from './RouteHeading';
 
 interface Props {
   startState: RouteStartState;
@@ -65,7 +65,7 @@ export function RouteDetails({startState, plan, destination}: Props) {
 
   return (
     <>
-      <PanelHeading>{renderSummary()}</PanelHeading>
+      <RouteHeading>{renderSummary()}</RouteHeading>
       <RouteEnds
         start={start}
         startHint={startState.isChoosing ? t('route.measureHint') : ''}

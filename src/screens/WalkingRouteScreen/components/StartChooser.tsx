@@ -9,8 +9,8 @@ import {Text} from '@/components/Text';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useBackButton} from '@/hooks/useBackButton';
 
-import {PanelHeading} from './PanelHeading';
 import type {RouteStartState} from '../useRouteStart';
+import {RouteHeading} from './RouteHeading';
 
 interface Props {
   startState: RouteStartState;
@@ -28,14 +28,14 @@ export function StartChooser({startState, onList}: Props) {
 
   return (
     <>
-      <PanelHeading onCancel={start ? keepStart : undefined}>
+      <RouteHeading onCancel={start ? keepStart : undefined}>
         <Text role="heading" variant="heading">
           {t('route.choose.title')}
         </Text>
         <Text variant="detail" tone="muted">
           {t('route.choose.hint')}
         </Text>
-      </PanelHeading>
+      </RouteHeading>
       {(canLocate || onList) && (
         <View className="flex-row flex-wrap gap-2">
           {canLocate && (

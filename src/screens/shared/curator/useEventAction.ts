@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 
 import type {ApiClient} from '@/api/client';
-import {useOnlineAction} from '@/components/useOnlineAction';
+import {useOnlineAction} from '@/modals/useOnlineAction';
 
 import {QUERY_KEYS} from './queries';
 

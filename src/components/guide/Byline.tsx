@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Avatar} from '@/components/Avatar';
-import {Text} from '@/components/Text';
+import {Avatar} from '../Avatar';
+import {Text} from '../Text';
 
 interface Props {
   authorName: string;

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {useNowMs} from '@/hooks/useNowMs';
-
 import {formatEventDates, type EventDates} from './formatEventDates';
+import {useNowMs} from './useNowMs';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
+import {Byline} from '@/components/guide/Byline';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import {SectionHeading} from '@/components/SectionHeading';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {RADII} from '@/theme/tokens';
 
-import {Byline} from './Byline';
 import type {GuideContent} from '../types';
 import {useGuideMap} from '../useGuideMap';
 

@@ -2,9 +2,10 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import type {GuidePlace} from '@/api/types';
-import {AddressText} from '@/components/AddressText';
-import {Text} from '@/components/Text';
 import {getSquareAddress, getSquareAt} from '@/square';
+
+import {AddressText} from '../AddressText';
+import {Text} from '../Text';
 
 interface Props {
   place: GuidePlace;

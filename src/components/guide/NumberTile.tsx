@@ -1,8 +1,9 @@
 import {View} from 'react-native';
 
 import type {MapColour} from '@/api/types';
-import {Text} from '@/components/Text';
 import {MAP_COLORS, ON_MAP_COLOR} from '@/theme/tokens';
+
+import {Text} from '../Text';
 
 interface Props {
   /** Counted from 1, as on the place's pin. */

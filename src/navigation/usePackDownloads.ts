@@ -2,11 +2,10 @@ import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 
+import {showToast} from '@/components/showToast';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {usePackInstaller} from '@/hooks/usePacks';
 import type {OfflinePack} from '@/packs';
-
-import {showToast} from '../showToast';
 
 /** Runs downloads behind every screen, and reports those that end out of sight. */
 export function usePackDownloads(): void {

@@ -10,7 +10,7 @@ import {
   THEME_COLORS,
 } from '@/theme/tokens';
 
-import {buildCoverLayout, COVER_HEIGHT, COVER_WIDTH} from '../coverLayout';
+import {buildCoverLayout, COVER_HEIGHT, COVER_WIDTH} from './coverLayout';
 
 const {selection, selectionOutline} = THEME_COLORS.light;
 const PIN_SHAPE = {x: -16, y: -16, width: 32, height: 32, rx: 10};

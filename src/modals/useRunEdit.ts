@@ -1,9 +1,8 @@
 import {useCallback, useRef} from 'react';
 
 import {ApiError} from '@/api/ApiError';
+import {showToast} from '@/components/showToast';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
-
-import {showToast} from './showToast';
 
 /** Returns a function that runs a local edit and shows a refusal as a toast. */
 export function useRunEdit(): (edit: () => void) => void {

@@ -8,9 +8,9 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ScreenFrame} from '@/components/ScreenFrame';
 
-import {GuideList} from './GuideList';
-import {GuideMap} from './GuideMap';
-import type {GuideContent} from '../types';
+import {GuideList} from './components/GuideList';
+import {GuideMap} from './components/GuideMap';
+import type {GuideContent} from './types';
 
 interface Props {
   /** Must have at least one place. */

@@ -12,7 +12,7 @@ interface Props {
   onCancel?: () => void;
 }
 
-export function PanelHeading({children, onCancel}: Props) {
+export function RouteHeading({children, onCancel}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (

@@ -5,7 +5,7 @@ import {reorderItems} from 'react-native-reorderable-list';
 
 import type {Place} from '@/api/types';
 
-export type PlaceSelection = ReturnType<typeof usePlaceSelection>;
+export type GuideSelection = ReturnType<typeof useGuideSelection>;
 
 function isPublic(place: Place): boolean {
   return place.visibility === 'public';
@@ -15,7 +15,7 @@ function isPublic(place: Place): boolean {
  * The places that a guide will show, in order. It holds only the user's changes,
  * so a place that another device hides meanwhile is not published again.
  */
-export function usePlaceSelection(mapPlaces: Place[]) {
+export function useGuideSelection(mapPlaces: Place[]) {
   const [overrides, setOverrides] = useState<Record<string, boolean>>({});
   const [indexesById, setIndexesById] = useState(new Map<string, number>());
   const places = useMemo(

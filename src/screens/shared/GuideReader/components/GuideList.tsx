@@ -3,14 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
 
 import type {GuidePlace} from '@/api/types';
+import {NumberTile} from '@/components/guide/NumberTile';
+import {PlaceText} from '@/components/guide/PlaceText';
 import {Icon} from '@/components/Icon';
 import {Touchable} from '@/components/Touchable';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
-import {GuideHeader} from './GuideHeader';
-import {NumberTile} from './NumberTile';
-import {PlaceText} from './PlaceText';
 import type {GuideContent} from '../types';
+import {GuideHeader} from './GuideHeader';
 
 interface Props {
   guide: GuideContent;

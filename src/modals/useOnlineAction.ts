@@ -1,10 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
 
 import type {ApiClient} from '@/api/client';
+import {showToast} from '@/components/showToast';
 import {useErrorMessage} from '@/hooks/useErrorMessage';
 import {useSession} from '@/hooks/useSession';
-
-import {showToast} from './showToast';
 
 /**
  * A mutation for an action that needs a connection. It sends the edit queue

@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import type {GuidePlace} from '@/api/types';
+import {NumberTile} from '@/components/guide/NumberTile';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {AddressHeadline} from '@/modals/SquareSheet/AddressHeadline';
 import {getSquareAt} from '@/square';
 
-import {NumberTile} from './NumberTile';
 import type {GuideContent} from '../types';
 
 interface Props {

@@ -2,7 +2,8 @@ import {useSetAtom} from 'jotai';
 
 import {activeMapIdAtom} from '@/atoms/activeMap';
 import {mapFocusAtom} from '@/atoms/mapFocus';
-import {useAppNavigation} from '@/hooks/useAppNavigation';
+
+import {useAppNavigation} from './useAppNavigation';
 
 /**
  * Returns a function that makes a map active without navigating. Map home then

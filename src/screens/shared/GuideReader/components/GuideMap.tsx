@@ -18,10 +18,10 @@ import type {MapCanvasHandle} from '@/components/map/types';
 import {useBackButton} from '@/hooks/useBackButton';
 import {getSquareAt} from '@/square';
 
-import {OverviewPanel} from './OverviewPanel';
-import {PlacePanel} from './PlacePanel';
 import type {GuideContent} from '../types';
 import {useGuideMap} from '../useGuideMap';
+import {OverviewPanel} from './OverviewPanel';
+import {PlacePanel} from './PlacePanel';
 
 interface Props {
   guide: GuideContent;

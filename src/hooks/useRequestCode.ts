@@ -1,7 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 
 import {requestSignInCode} from '@/api/accounts';
-import {useSessionManager} from '@/hooks/useSession';
+
+import {useSessionManager} from './useSession';
 
 /** Emails a sign-in code. The result is the time from which it can be resent. */
 export function useRequestCode() {
