@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 
 import type {Place} from '@/api/types';
-import {buildStallsCsv} from '@test/placeFiles';
+import {buildStallsCsv} from '@test/support/placeFiles';
 
 import {DELIVERIES} from '../dev/seed/maps';
 import {expect, test} from './support/fixtures';

@@ -71,3 +71,19 @@ export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime();
 }
+
+/** Presses the action of the visible toast. */
+export async function pressUndo() {
+  fireEvent.press(screen.getByText('Undo'));
+  await advanceTime();
+}
+
+export async function openLink({incomingLinks}: FakeServices, url: string) {
+  act(() => incomingLinks.openUrl(url));
+  await advanceTime();
+}
+
+/** The texts that match `pattern`, in tree order. */
+export function getTexts(pattern: RegExp): string[] {
+  return screen.queryAllByText(pattern).map(text => text.props.children);
+}

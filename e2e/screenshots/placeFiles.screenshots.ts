@@ -1,4 +1,4 @@
-import {buildStallsCsv} from '@test/placeFiles';
+import {buildStallsCsv} from '@test/support/placeFiles';
 
 import {FESTIVAL_CREW} from '../../dev/seed/maps';
 import {expect, test} from '../support/fixtures';

@@ -1,9 +1,9 @@
 import {act} from '@testing-library/react-native';
 
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {getSitePosition} from '@test/packs/fixtures';
-import {renderWithEvents} from '@test/packs/renderWithEvents';
 import {advanceTime} from '@test/renderApp';
+import {renderWithEvents} from '@test/support/events';
+import {getSitePosition} from '@test/support/packs';
 
 const PACK_TILES = 'pmtiles://file:///files/packs/event-1/v1/tiles.pmtiles';
 const SERVER_TILES = 'https://squarely.test/api/tiles/{z}/{x}/{y}';

@@ -1,8 +1,8 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
+import {fillField, openLink, press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
 
 const SQUARE_LINK = 'https://squarely.test/s/river.lantern.27.XU093';
@@ -13,29 +13,27 @@ beforeEach(() => {
   server = new InMemoryServer();
 });
 
-async function openLink(url: string) {
-  const {incomingLinks} = await renderApp({server, account: server.addUser()});
-  act(() => incomingLinks.openUrl(url));
-  await advanceTime();
+async function renderWithLink(url: string) {
+  await openLink(await renderApp({server, account: server.addUser()}), url);
 }
 
 test.each([SQUARE_LINK, 'squarely://s/river.lantern.27.XU093'])(
   'opens the square of %s',
   async url => {
-    await openLink(url);
+    await renderWithLink(url);
 
     expect(screen.getByText('river · lantern · 27')).toBeVisible();
   },
 );
 
 test('shows the name in the fragment of a square link', async () => {
-  await openLink(`${SQUARE_LINK}#Back%20door`);
+  await renderWithLink(`${SQUARE_LINK}#Back%20door`);
 
   expect(screen.getByText('Back door')).toBeVisible();
 });
 
 test('says when a link is cut short', async () => {
-  await openLink('https://squarely.test/s/river.lant');
+  await renderWithLink('https://squarely.test/s/river.lant');
 
   expect(screen.getByText(/^That link is incomplete/)).toBeOnTheScreen();
 });
@@ -54,15 +52,14 @@ test('keeps a link through sign-in and a restart', async () => {
 
 describe('a square link over a form with typed text', () => {
   beforeEach(async () => {
-    const {incomingLinks} = await renderApp({
+    const services = await renderApp({
       server,
       account: server.addUser(),
     });
     fakeMap.pressGround({lat: 60.17495, lon: 24.94612});
     await press('Save');
     await fillField('Name', 'Yard door');
-    act(() => incomingLinks.openUrl(SQUARE_LINK));
-    await advanceTime();
+    await openLink(services, SQUARE_LINK);
   });
 
   test('leaves the text when the user keeps editing', async () => {

@@ -1,4 +1,4 @@
-import {buildPack, getSitePosition} from '@test/packs/fixtures';
+import {buildPack, getSitePosition} from '@test/support/packs';
 
 import {findPacksAt} from './findPack';
 

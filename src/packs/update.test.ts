@@ -1,5 +1,5 @@
-import {PackDevice} from '@test/packs/PackDevice';
 import {hangUntilAborted, loseConnection} from '@test/server/routes/events';
+import {PackDevice} from '@test/support/PackDevice';
 
 let device: PackDevice;
 

@@ -1,7 +1,7 @@
 import {strToU8, zipSync} from 'fflate';
 import mapValues from 'lodash/mapValues';
 
-import {getParseError, parseText} from '@test/placeFiles';
+import {getParseError, parseText} from '@test/support/placeFiles';
 
 import {parsePlaceFile, readPickedFile} from './parsePlaceFile';
 

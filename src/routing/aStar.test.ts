@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {getDistanceM} from '@/geo';
-import {getPositionAt} from '@test/walkGraphs';
+import {getPositionAt} from '@test/support/walkGraphs';
 
 import {buildWalkGraph, findRoute} from '.';
 

@@ -1,4 +1,4 @@
-import {buildWalkGraphData, getPositionAt} from '@test/walkGraphs';
+import {buildWalkGraphData, getPositionAt} from '@test/support/walkGraphs';
 
 import {buildWalkGraph, findRoute, getWalkingMinutes} from '.';
 import {createProjection} from './projection';

@@ -1,5 +1,5 @@
 import {getSquareAt} from '@/square';
-import {getPositionAt} from '@test/walkGraphs';
+import {getPositionAt} from '@test/support/walkGraphs';
 
 import {chooseRouteStart} from '.';
 

@@ -1,6 +1,6 @@
 import {parseCoordinates} from './coordinates';
 
-const approximatePosition = (lat, lon) => ({
+const matchPosition = (lat, lon) => ({
   lat: expect.closeTo(lat, 4),
   lon: expect.closeTo(lon, 4),
 });
@@ -50,9 +50,7 @@ test.each([
   '51.508039 n 0.128069 w by the lions',
   '51°30\'28.9"N 0°07\'41.0"W 51.508039, -0.128069',
 ])('reads %j', text => {
-  expect(parseCoordinates(text)).toEqual(
-    approximatePosition(51.508039, -0.128069),
-  );
+  expect(parseCoordinates(text)).toEqual(matchPosition(51.508039, -0.128069));
 });
 
 test.each([
@@ -65,7 +63,7 @@ test.each([
   ['51.5, -0.1', 51.5, -0.1],
   ['51, 0', 51, 0],
 ])('reads %j as %d, %d', (text, lat, lon) => {
-  expect(parseCoordinates(text)).toEqual(approximatePosition(lat, lon));
+  expect(parseCoordinates(text)).toEqual(matchPosition(lat, lon));
 });
 
 test.each([

@@ -31,7 +31,7 @@ function removeStress(pronunciation: string): string {
 }
 
 /** Applies the mergers that make `tuner` sound like `tuna` and `source` like `sauce`. */
-function toNonRhotic(pronunciation: string): string {
+function convertToNonRhotic(pronunciation: string): string {
   return removeStress(
     pronunciation
       .replace(/ER0(?! [AEIOU])/g, 'AH')
@@ -176,7 +176,7 @@ describe('pronunciation', () => {
 
   test.each([
     ['an American', removeStress],
-    ['a non-rhotic British', toNonRhotic],
+    ['a non-rhotic British', convertToNonRhotic],
   ])('no word is a homophone of a common word in %s accent', (_, normalize) => {
     const homophones = findCollisions(
       new Set([...COMMON_WORDS, ...wordList]),

@@ -15,7 +15,7 @@ import {
   getSquareCenter,
 } from '@/square';
 
-import {buildWalkGraphData, getPositionAt} from '../walkGraphs';
+import {buildWalkGraphData, getPositionAt} from '../support/walkGraphs';
 
 const SERVER_URL = 'https://squarely.test';
 const NAME = 'Café “Ærø” & 東京 🎪';

@@ -1,10 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {fetchMapContent} from '@/api/maps';
 import type {Account, Place, PlaceMap} from '@/api/types';
 import {getSquareAt} from '@/square';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {advanceTime, press, renderApp} from '@test/renderApp';
+import {advanceTime, press, pressUndo, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
 
 let server: InMemoryServer;
@@ -45,9 +45,13 @@ test('names the member who added a place', async () => {
   expect(screen.getByText('Festival · Added by Mika')).toBeVisible();
 });
 
-test('offers no way to change the place of another member', async () => {
+test('offers no Edit for the place of another member', async () => {
   await openPlace({ownerId: member.id, visibility: 'crew'});
   expect(screen.queryByRole('button', {name: 'Edit'})).toBeNull();
+});
+
+test('offers no Move or Delete for the place of another member', async () => {
+  await openPlace({ownerId: member.id, visibility: 'crew'});
 
   await press('More actions');
 
@@ -87,8 +91,7 @@ test('restores a deleted place with Undo', async () => {
   await press('More actions');
   await press('Delete place');
 
-  fireEvent.press(screen.getByText('Undo'));
-  await advanceTime();
+  await pressUndo();
 
   expect(await fetchPlacesAs(account)).toMatchObject([
     {name: 'Our blanket', note: 'Yellow flag'},

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
+import {press} from '@test/renderApp';
 import {
   createCrew,
   listMaps,
   renderMapDetail,
   type Crew,
-} from '@test/crewFixtures';
-import {press} from '@test/renderApp';
+} from '@test/support/crew';
 
 let crew: Crew;
 

@@ -3,9 +3,9 @@ import {act, screen} from '@testing-library/react-native';
 import type {Account} from '@/api/types';
 import {parsePlaceFile} from '@/placeFiles';
 import type {FakeServices} from '@test/fakes/createFakeServices';
-import {openMapList} from '@test/mapScreens';
 import {press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {openMapList} from '@test/support/maps';
 
 let services: FakeServices;
 

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {addGuide, openMapDetail} from '@test/guides';
 import {press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {addGuide} from '@test/support/guides';
+import {openMapDetail} from '@test/support/maps';
 
 async function chooseAction(name: RegExp) {
   const server = new InMemoryServer();

@@ -5,14 +5,9 @@ import {getSquareAt} from '@/square';
 import {buildPosition} from '@test/factories';
 import {createFakeServices} from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {
-  getTexts,
-  openSwitcher,
-  seedNumberedMaps,
-  seedTwoMaps,
-} from '@test/mapScreens';
-import {installPack} from '@test/packs/fixtures';
-import {fillField, press, renderApp} from '@test/renderApp';
+import {fillField, getTexts, press, renderApp} from '@test/renderApp';
+import {openSwitcher, seedNumberedMaps, seedTwoMaps} from '@test/support/maps';
+import {installPack} from '@test/support/packs';
 
 const LONDON = {lat: 51.508, lon: -0.128};
 
@@ -56,12 +51,19 @@ test('remembers the active map after a restart', async () => {
   expect(screen.getByLabelText('Corners, switch map')).toBeVisible();
 });
 
-test('opens a downloaded event without changing the active map', async () => {
+test('opens a downloaded event', async () => {
   await renderSwitcher();
 
   await press(/^Midnight Garden/);
 
   expect(screen.getByRole('heading', {name: 'Midnight Garden'})).toBeVisible();
+});
+
+test('keeps the active map when an event opens', async () => {
+  await renderSwitcher();
+
+  await press(/^Midnight Garden/);
+
   expect(screen.getByLabelText('Deliveries, switch map')).toBeVisible();
 });
 

@@ -3,9 +3,10 @@ import {act, screen} from '@testing-library/react-native';
 import type {Account} from '@/api/types';
 import {decodeSquareCode} from '@/square';
 import {buildPosition} from '@test/factories';
-import {addGuide, GUIDE_LINK, openLink, openMapDetail} from '@test/guides';
-import {press, renderApp} from '@test/renderApp';
+import {openLink, press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {addGuide, GUIDE_LINK} from '@test/support/guides';
+import {openMapDetail} from '@test/support/maps';
 
 const SQUARE_LINK = 'https://squarely.test/s/river.lantern.27.XU093';
 const POSITION = buildPosition(decodeSquareCode('river.lantern.27.XU093')!);

@@ -1,5 +1,5 @@
 import {decodeSquareCode, getSquareCenter} from '@/square';
-import {getParseError, parseText} from '@test/placeFiles';
+import {getParseError, parseText} from '@test/support/placeFiles';
 
 const GATE = {name: 'Gate', note: '', lat: 51.5, lon: -0.125};
 const SQUARE_CODE = 'river.lantern.27.XU093';

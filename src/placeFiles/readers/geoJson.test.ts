@@ -1,4 +1,4 @@
-import {parseText} from '@test/placeFiles';
+import {parseText} from '@test/support/placeFiles';
 
 const POINT = {type: 'Point', coordinates: [24.9, 60.1]};
 const UNKNOWN_POINT = {type: 'Point', coordinates: [0, 0]};

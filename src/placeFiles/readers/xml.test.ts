@@ -1,4 +1,4 @@
-import {getParseError, parseText} from '@test/placeFiles';
+import {getParseError, parseText} from '@test/support/placeFiles';
 
 const LINE = [
   {lat: 60.1, lon: 24.1},

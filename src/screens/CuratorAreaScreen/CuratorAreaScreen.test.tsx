@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {advanceTime, press} from '@test/renderApp';
-import {renderCuratorEvent} from '@test/renderCurator';
-import {pressSearchKey, searchText} from '@test/renderSearch';
+import {renderCuratorEvent} from '@test/support/curator';
+import {pressSearchKey, searchText} from '@test/support/search';
 
 async function openAreaPicker() {
   const context = await renderCuratorEvent();

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {fillField, press} from '@test/renderApp';
-import {renderCuratorEvent, renderCuratorEvents} from '@test/renderCurator';
 import {HttpError} from '@test/server/http';
+import {renderCuratorEvent, renderCuratorEvents} from '@test/support/curator';
 
 const IMAGE = {
   previewUri: 'file:///cover.jpg',

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {advanceTime, press} from '@test/renderApp';
-import {MAIN_STAGE, renderCuratorEvent} from '@test/renderCurator';
+import {MAIN_STAGE, renderCuratorEvent} from '@test/support/curator';
 
 const PUBLISHED = {
   status: 'published',
@@ -14,7 +14,7 @@ const UNREACHABLE_STAGE = {
   warnings: [{facility: MAIN_STAGE, reason: 'noPathNearby'}],
 };
 
-async function publish() {
+async function publishEvent() {
   await press('Publish');
   await press('Publish now');
 }
@@ -46,7 +46,7 @@ test('counts unreachable facilities in the publish confirmation', async () => {
 
 test('shows the progress of the build', async () => {
   const {event} = await renderCuratorEvent();
-  await publish();
+  await publishEvent();
 
   event.build = {status: 'running', progress: 0.4, failureReason: ''};
   await advanceTime(1100);
@@ -58,7 +58,7 @@ test('shows the progress of the build', async () => {
 
 test('announces the version when the build succeeds', async () => {
   const {event} = await renderCuratorEvent();
-  await publish();
+  await publishEvent();
 
   Object.assign(event, PUBLISHED, {build: {status: 'succeeded', progress: 1}});
   await advanceTime(1100);
@@ -68,7 +68,7 @@ test('announces the version when the build succeeds', async () => {
 
 test('gives the reason for a failed build', async () => {
   const {event} = await renderCuratorEvent();
-  await publish();
+  await publishEvent();
 
   event.build = {
     status: 'failed',
@@ -126,7 +126,7 @@ test('says that another curator has deleted the event', async () => {
   await screen.findByRole('button', {name: 'Publish'});
   events.pop();
 
-  await publish();
+  await publishEvent();
 
   expect(await screen.findByText('This event has been deleted')).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {press, renderApp} from '@test/renderApp';
-import {renderCuratorEvents} from '@test/renderCurator';
 import {InMemoryServer} from '@test/server/InMemoryServer';
 import {buildStoredEvent} from '@test/server/routes/curator';
+import {renderCuratorEvents} from '@test/support/curator';
 
 test('is not offered to an account without the curator role', async () => {
   const server = new InMemoryServer();

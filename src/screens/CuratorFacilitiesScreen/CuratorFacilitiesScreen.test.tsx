@@ -1,9 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {getSquareAt} from '@/square';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {advanceTime, fillField, press} from '@test/renderApp';
-import {MAIN_STAGE, renderCuratorEvent} from '@test/renderCurator';
+import {advanceTime, fillField, press, pressUndo} from '@test/renderApp';
+import {MAIN_STAGE, renderCuratorEvent} from '@test/support/curator';
 
 const LAWN = {lat: 60.174, lon: 24.946};
 const NEAR_LAWN = {
@@ -97,8 +97,7 @@ test('restores a removed facility with Undo', async () => {
   fakeMap.pressFeature('facilities', 'main-stage');
   await press('Remove facility');
 
-  fireEvent.press(screen.getByText('Undo'));
-  await advanceTime();
+  await pressUndo();
 
   expect(event.facilities).toEqual([MAIN_STAGE]);
 });

@@ -1,9 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import range from 'lodash/range';
 
-import {advanceTime, press} from '@test/renderApp';
-import {MAIN_STAGE, renderCuratorEvent} from '@test/renderCurator';
-import {pressSearchKey, searchText} from '@test/renderSearch';
+import {press, pressUndo} from '@test/renderApp';
+import {MAIN_STAGE, renderCuratorEvent} from '@test/support/curator';
+import {pressSearchKey, searchText} from '@test/support/search';
 
 const SITE_GPX = `<gpx xmlns="http://www.topografix.com/GPX/1/1">
   <wpt lat="60.174" lon="24.946"><name>East block</name><sym>Restroom</sym></wpt>
@@ -62,8 +62,7 @@ test('removes only the imported records with Undo', async () => {
   const {event} = await previewFile('site.gpx', SITE_GPX, [MAIN_STAGE]);
   await press('Import 1 facility and 1 path');
 
-  fireEvent.press(screen.getByText('Undo'));
-  await advanceTime();
+  await pressUndo();
 
   expect(event).toMatchObject({facilities: [MAIN_STAGE], drawnPaths: []});
 });

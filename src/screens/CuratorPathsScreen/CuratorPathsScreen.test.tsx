@@ -1,8 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {advanceTime, fillField, press} from '@test/renderApp';
-import {renderCuratorEvent} from '@test/renderCurator';
+import {advanceTime, fillField, press, pressUndo} from '@test/renderApp';
+import {renderCuratorEvent} from '@test/support/curator';
 
 const WEST = {lat: 60.174, lon: 24.944};
 const MIDDLE = {lat: 60.174, lon: 24.946};
@@ -126,8 +126,7 @@ test('restores a removed path with Undo', async () => {
   fakeMap.pressGround(MIDDLE);
   await press('Remove path');
 
-  fireEvent.press(screen.getByText('Undo'));
-  await advanceTime();
+  await pressUndo();
 
   expect(event.drawnPaths).toEqual([TRACKWAY]);
 });

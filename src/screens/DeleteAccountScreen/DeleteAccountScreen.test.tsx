@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {leaveMap} from '@/api/maps';
-import {addMembers, createCrew, listMaps, type Crew} from '@test/crewFixtures';
 import {advanceTime, press, renderApp} from '@test/renderApp';
+import {addMembers, createCrew, listMaps, type Crew} from '@test/support/crew';
 
 let crew: Crew;
 

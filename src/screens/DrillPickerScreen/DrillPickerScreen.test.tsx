@@ -4,8 +4,8 @@ import {BackHandler, Dimensions, Platform} from 'react-native';
 import {getMetersPerPoint, offsetPosition, projectToScreen} from '@/geo';
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {advanceTime, press, renderApp} from '@test/renderApp';
-import {getSelectedSquareCode} from '@test/renderSearch';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {getSelectedSquareCode} from '@test/support/search';
 
 const YARD = {lat: 60.17168, lon: 24.94566};
 const SYDNEY = {lat: -33.8568, lon: 151.2153};

@@ -1,9 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {FACILITIES} from '@test/packs/fixtures';
-import {renderWithEvents} from '@test/packs/renderWithEvents';
 import {advanceTime, press} from '@test/renderApp';
+import {renderWithEvents} from '@test/support/events';
+import {FACILITIES} from '@test/support/packs';
 
 async function openEvent() {
   await press('Events');

@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {renderWithEvents} from '@test/packs/renderWithEvents';
 import {advanceTime, press, renderApp} from '@test/renderApp';
 import {hangUntilAborted, loseConnection} from '@test/server/routes/events';
+import {renderWithEvents} from '@test/support/events';
 
 const LARGE_PACK = {tileBytes: 1_300_000};
 

@@ -2,9 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import type {Account} from '@/api/types';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {addGuide, GUIDE_LINK, openLink} from '@test/guides';
-import {fillField, press, renderApp} from '@test/renderApp';
+import {fillField, openLink, press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {addGuide, GUIDE_LINK} from '@test/support/guides';
 
 let server: InMemoryServer;
 let account: Account;
@@ -80,6 +80,11 @@ describe('reading', () => {
     await press('Next place');
 
     expect(screen.getByText('2 of 2')).toBeVisible();
+  });
+
+  test('has no next place after the last', async () => {
+    await openGuide(`${GUIDE_LINK}/${guide.palmHouse.id}`);
+
     expect(screen.getByRole('button', {name: 'Next place'})).toBeDisabled();
   });
 

@@ -2,10 +2,10 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {getRegionCenter} from '@/square';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {addGuide} from '@test/guides';
 import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
 import {HttpError, respond} from '@test/server/http';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {addGuide} from '@test/support/guides';
 
 const MAP_CENTER = {lat: 60.1638, lon: 24.9455};
 
@@ -159,11 +159,17 @@ describe('paging', () => {
     expect(getCards()).toHaveLength(2);
   });
 
-  test('keeps the first page and retries a page that failed', async () => {
+  test('keeps the first page when the second fails', async () => {
     isSecondPageFailing = true;
     await openDirectory();
     await scrollToEnd();
     expect(getCards()).toHaveLength(1);
+  });
+
+  test('retries a page that failed', async () => {
+    isSecondPageFailing = true;
+    await openDirectory();
+    await scrollToEnd();
     isSecondPageFailing = false;
 
     await press('Retry');

@@ -5,10 +5,10 @@ import {encodeSquareCode, getSquareAt} from '@/square';
 import {buildPosition} from '@test/factories';
 import type {FakeServices} from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {openMapList} from '@test/mapScreens';
-import {buildStallsCsv} from '@test/placeFiles';
 import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {openMapList} from '@test/support/maps';
+import {buildStallsCsv} from '@test/support/placeFiles';
 
 const GATE_SQUARE = getSquareAt({lat: 60.171, lon: 24.941});
 const CSV =
@@ -157,6 +157,13 @@ describe('importing', () => {
 
     expect(getServerPlaces()).toHaveLength(450);
     expect(server.getRequests('POST /places/batch')).toHaveLength(3);
+  });
+
+  test('looks up no streets', async () => {
+    await openPreview();
+
+    await press('Import 2 places');
+
     expect(server.getRequests('GET /reverse')).toEqual([]);
   });
 

@@ -1,12 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {advanceTime, press} from '@test/renderApp';
 import {
   addMembers,
   createCrew,
   renderMapDetail,
   type Crew,
-} from '@test/crewFixtures';
-import {advanceTime, press} from '@test/renderApp';
+} from '@test/support/crew';
 
 const LINK_PATTERN = /^https:\/\/squarely\.test\/i\//;
 

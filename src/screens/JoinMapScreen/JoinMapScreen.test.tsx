@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import range from 'lodash/range';
 
-import {addMembers, createCrew, listMaps, type Crew} from '@test/crewFixtures';
 import {advanceTime, press, renderApp} from '@test/renderApp';
 import type {StoredInvite} from '@test/server/Database';
+import {addMembers, createCrew, type Crew, listMaps} from '@test/support/crew';
 
 let crew: Crew;
 let invite: StoredInvite;
@@ -28,11 +28,16 @@ async function openInviteLink({
   await advanceTime();
 }
 
-test('shows the map and the inviter without joining', async () => {
+test('shows the map and the inviter', async () => {
   await openInviteLink();
 
   expect(screen.getByText('Aino invited you to')).toBeVisible();
   expect(screen.getByText('Festival crew')).toBeVisible();
+});
+
+test('does not join until the user confirms', async () => {
+  await openInviteLink();
+
   expect(listMaps(crew, recipient)).toEqual([]);
 });
 
@@ -81,9 +86,13 @@ test('says that a map with 50 members is full', async () => {
   expect(screen.getByText('This map is full')).toBeVisible();
 });
 
-test('takes an existing member to the map', async () => {
+test('tells an existing member that they have joined', async () => {
   await openInviteLink({account: crew.member});
   expect(screen.getByText('You’re already on this map')).toBeVisible();
+});
+
+test('takes an existing member to the map', async () => {
+  await openInviteLink({account: crew.member});
 
   await press('Show on map');
 

@@ -5,8 +5,14 @@ import type {MapKind} from '@/api/types';
 import {formatShortAddress, getSquareAddress} from '@/square';
 import {buildPosition, buildSquare} from '@test/factories';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {getTexts, openMapDetail, seedTwoMaps} from '@test/mapScreens';
-import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  getTexts,
+  press,
+  renderApp,
+} from '@test/renderApp';
+import {openMapDetail, seedTwoMaps} from '@test/support/maps';
 
 const PLACE_NAMES = /^(Yard door|Café hatch)$/;
 

@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 
-import {openMapDetail, seedTwoMaps} from '@test/mapScreens';
-import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
+import {fillField, press, renderApp} from '@test/renderApp';
+import {openMapDetail, seedTwoMaps} from '@test/support/maps';
 
 /** Deliveries is shared: two places are the user's own, and one is Mika's. */
 async function renderSharedMap(seed = seedTwoMaps()) {
@@ -36,11 +36,6 @@ async function selectPlaces(...names: string[]) {
   for (const name of names) {
     await press(new RegExp(`^${name}`), 'checkbox');
   }
-}
-
-async function pressUndo() {
-  fireEvent.press(screen.getByText('Undo'));
-  await advanceTime();
 }
 
 test('a long press starts a selection with that place', async () => {

@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {updateMap} from '@/api/maps';
-import {openMapList, openSwitcher, seedTwoMaps} from '@test/mapScreens';
 import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
+import {openMapList, openSwitcher, seedTwoMaps} from '@test/support/maps';
 
 async function renderNewMapForm() {
   const seed = seedTwoMaps();

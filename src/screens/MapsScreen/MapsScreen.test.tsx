@@ -2,12 +2,13 @@ import {act, screen, within} from '@testing-library/react-native';
 
 import {fetchMaps} from '@/api/maps';
 import {
+  advanceTime,
+  fillField,
   getTexts,
-  openMapList,
-  seedNumberedMaps,
-  seedTwoMaps,
-} from '@test/mapScreens';
-import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
+  press,
+  renderApp,
+} from '@test/renderApp';
+import {openMapList, seedNumberedMaps, seedTwoMaps} from '@test/support/maps';
 
 async function renderList() {
   const seed = seedTwoMaps();

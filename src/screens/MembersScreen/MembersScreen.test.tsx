@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
 import {removeMember} from '@/api/maps';
+import {advanceTime, press} from '@test/renderApp';
 import {
   addMembers,
   createCrew,
   listMaps,
   renderMapDetail,
   type Crew,
-} from '@test/crewFixtures';
-import {advanceTime, press} from '@test/renderApp';
+} from '@test/support/crew';
 
 let crew: Crew;
 

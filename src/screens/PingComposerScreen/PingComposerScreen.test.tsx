@@ -123,13 +123,21 @@ test('says that a ping was cancelled', async () => {
   expect(screen.getByText('Ping cancelled')).toBeOnTheScreen();
 });
 
-test('offers a text message after two minutes without a connection', async () => {
-  const {services} = await renderCrew();
+test('reports a ping as not sent after two minutes without a connection', async () => {
+  await renderCrew();
   await openComposer();
   server.setReachable(false);
   await press('Ping 1 person');
   await advanceTime(121_000);
   expect(screen.getByRole('heading', {name: 'Ping not sent'})).toBeVisible();
+});
+
+test('shares a ping that was not sent as text', async () => {
+  const {services} = await renderCrew();
+  await openComposer();
+  server.setReachable(false);
+  await press('Ping 1 person');
+  await advanceTime(121_000);
 
   await press('Share as text');
 

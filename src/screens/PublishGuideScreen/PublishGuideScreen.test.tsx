@@ -2,10 +2,10 @@ import {act, screen} from '@testing-library/react-native';
 
 import {fetchGuide} from '@/api/guides';
 import type {Account} from '@/api/types';
-import {openMapDetail} from '@test/guides';
 import {fillField, press, renderApp} from '@test/renderApp';
 import type {StoredMap} from '@test/server/Database';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {openMapDetail, openMapList} from '@test/support/maps';
 
 let server: InMemoryServer;
 let account: Account;
@@ -22,8 +22,7 @@ beforeEach(() => {
 
 async function openReview() {
   const services = await renderApp({server, account});
-  await press(/switch map$/);
-  await press('All maps');
+  await openMapList();
   await press('More actions for Quiet corners');
   await press(/^Make public guide/);
   return services;

@@ -2,10 +2,16 @@ import {act, screen} from '@testing-library/react-native';
 
 import {fetchGuide, publishGuide} from '@/api/guides';
 import {deleteMap} from '@/api/maps';
-import {addGuide, GUIDE_LINK, openLink} from '@test/guides';
-import {advanceTime, fillField, press, renderApp} from '@test/renderApp';
+import {
+  advanceTime,
+  fillField,
+  openLink,
+  press,
+  renderApp,
+} from '@test/renderApp';
 import {respond} from '@test/server/http';
 import {InMemoryServer} from '@test/server/InMemoryServer';
+import {addGuide, GUIDE_LINK} from '@test/support/guides';
 
 async function openEditor() {
   const server = new InMemoryServer();

@@ -4,8 +4,8 @@ import {decodeSquareCode, getSquareAt} from '@/square';
 import {buildPosition} from '@test/factories';
 import {createFakeServices} from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {getSitePosition, installPack} from '@test/packs/fixtures';
 import {advanceTime, press} from '@test/renderApp';
+import {getSitePosition, installPack} from '@test/support/packs';
 import {
   getHeadings,
   getSelectedSquareCode,
@@ -13,7 +13,7 @@ import {
   pressSearchKey,
   renderSearch,
   searchText,
-} from '@test/renderSearch';
+} from '@test/support/search';
 
 const YARD_CODE = 'stealthy.audacious.88.XU093';
 const SYDNEY_CODE = 'marimba.aviation.66.LA256';

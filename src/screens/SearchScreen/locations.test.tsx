@@ -1,6 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {fillField, press} from '@test/renderApp';
+import {respond} from '@test/server/http';
+import {addGuide} from '@test/support/guides';
 import {
   getHeadings,
   getSelectedSquareCode,
@@ -8,8 +10,7 @@ import {
   renderSearch,
   SEARCH_LABEL,
   searchText,
-} from '@test/renderSearch';
-import {respond} from '@test/server/http';
+} from '@test/support/search';
 
 const YARD_CODE = 'stealthy.audacious.88.XU093';
 const LEEDS_CODE = 'blanket.glance.52.XJ097';
@@ -164,13 +165,8 @@ describe('a short address with a place name', () => {
 });
 
 describe('Squarely links', () => {
-  function addGuide(server) {
-    const guide = server.addMap(server.addUser(), {
-      title: 'Quiet corners',
-      kind: 'publicGuide',
-      shareSlug: 'quiet',
-    });
-    server.addPlace(guide, {name: 'Pond bench', visibility: 'public'});
+  function addOtherUsersGuide(server) {
+    addGuide(server, server.addUser());
   }
 
   test('opens a square link with the name in its fragment', async () => {
@@ -183,7 +179,7 @@ describe('Squarely links', () => {
   });
 
   test('opens a guide whose link is in a pasted message', async () => {
-    await renderSearch(addGuide);
+    await renderSearch(addOtherUsersGuide);
 
     await searchText('Have a look (https://squarely.test/m/quiet).');
 
@@ -191,7 +187,7 @@ describe('Squarely links', () => {
   });
 
   test('offers a guide link that is typed, instead of opening it', async () => {
-    await renderSearch(addGuide);
+    await renderSearch(addOtherUsersGuide);
     await searchText('https://squarely.test/m/');
 
     await searchText('https://squarely.test/m/q');

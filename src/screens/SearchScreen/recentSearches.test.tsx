@@ -1,6 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {press, renderApp} from '@test/renderApp';
+import {press, pressUndo, renderApp} from '@test/renderApp';
 import {
   getHeadings,
   getSelectedSquareCode,
@@ -8,7 +8,7 @@ import {
   pressSearchKey,
   renderSearch,
   searchText,
-} from '@test/renderSearch';
+} from '@test/support/search';
 
 /** Opens the result of each text, and returns to search. */
 async function openResults(...texts) {
@@ -112,7 +112,7 @@ test('restores cleared searches with Undo', async () => {
   await openResults('ateneum');
   await press('Clear all recent searches');
 
-  fireEvent.press(screen.getByText('Undo'));
+  await pressUndo();
 
   expect(getRecentNames()).toEqual(['Ateneum']);
 });

@@ -7,7 +7,7 @@ import {
   renderSearch,
   SEARCH_LABEL,
   searchText,
-} from '@test/renderSearch';
+} from '@test/support/search';
 
 function getSentTexts(server) {
   return server.getRequests('GET /search').map(({query}) => query.q);

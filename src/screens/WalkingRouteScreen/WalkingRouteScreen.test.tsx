@@ -2,9 +2,9 @@ import {act, screen} from '@testing-library/react-native';
 
 import {encodeSquareCode, getSquareAt} from '@/square';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {FACILITIES, getSitePosition} from '@test/packs/fixtures';
-import {renderWithEvents} from '@test/packs/renderWithEvents';
 import {advanceTime, press} from '@test/renderApp';
+import {renderWithEvents} from '@test/support/events';
+import {FACILITIES, getSitePosition} from '@test/support/packs';
 
 const SITE_CENTER = getSitePosition(0, 0);
 const OUTSIDE_SITE = getSitePosition(2000, 0);

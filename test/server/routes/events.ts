@@ -3,7 +3,7 @@ import {createHash} from 'node:crypto';
 import type {EventMap, PackArchive} from '@/api/events';
 
 import type {DownloadHandler} from '../../fakes/FakeFileSystem';
-import {buildPack, type PackFixture, type PackSeed} from '../../packs/fixtures';
+import {buildPack, type PackFixture, type PackSeed} from '../../support/packs';
 import {HttpError, respond, type Routes} from '../http';
 
 function getArchiveUrl({event}: PackFixture): string {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {renderWithEvents} from '@test/packs/renderWithEvents';
 import {press} from '@test/renderApp';
+import {renderWithEvents} from '@test/support/events';
 
 beforeEach(async () => {
   await renderWithEvents([

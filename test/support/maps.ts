@@ -1,7 +1,5 @@
-import {screen} from '@testing-library/react-native';
-
-import {press} from './renderApp';
-import {InMemoryServer} from './server/InMemoryServer';
+import {press} from '../renderApp';
+import {InMemoryServer} from '../server/InMemoryServer';
 
 /** An account with two maps: Deliveries, which is active, and Corners. */
 export function seedTwoMaps() {
@@ -37,9 +35,4 @@ export async function openMapList() {
 export async function openMapDetail(title: string) {
   await openSwitcher();
   await press(`Places in ${title}`);
-}
-
-/** The texts that match `pattern`, in tree order. */
-export function getTexts(pattern: RegExp): string[] {
-  return screen.queryAllByText(pattern).map(text => text.props.children);
 }

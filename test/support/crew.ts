@@ -2,9 +2,9 @@ import range from 'lodash/range';
 
 import type {Account} from '@/api/types';
 
-import {openMapDetail} from './mapScreens';
-import {renderApp} from './renderApp';
-import {InMemoryServer} from './server/InMemoryServer';
+import {renderApp} from '../renderApp';
+import {InMemoryServer} from '../server/InMemoryServer';
+import {openMapDetail} from './maps';
 
 export type Crew = ReturnType<typeof createCrew>;
 

@@ -3,10 +3,10 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import type {Account} from '@/api/types';
 import {encodeSquareCode} from '@/square';
 
-import {createFakeServices} from './fakes/createFakeServices';
-import {fakeMap} from './fakes/FakeMapView';
-import {advanceTime, fillField, press, renderApp} from './renderApp';
-import {InMemoryServer} from './server/InMemoryServer';
+import {createFakeServices} from '../fakes/createFakeServices';
+import {fakeMap} from '../fakes/FakeMapView';
+import {advanceTime, fillField, press, renderApp} from '../renderApp';
+import {InMemoryServer} from '../server/InMemoryServer';
 
 export const SEARCH_LABEL = 'Street, place or square address';
 const DEBOUNCE_MS = 400;

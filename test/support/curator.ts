@@ -2,13 +2,13 @@ import cloneDeep from 'lodash/cloneDeep';
 
 import type {Facility} from '@/api/events';
 
-import {press, renderApp} from './renderApp';
-import {InMemoryServer} from './server/InMemoryServer';
+import {press, renderApp} from '../renderApp';
+import {InMemoryServer} from '../server/InMemoryServer';
 import {
   buildStoredEvent,
   createCuratorRoutes,
   type StoredEvent,
-} from './server/routes/curator';
+} from '../server/routes/curator';
 
 export const MAIN_STAGE: Facility = {
   id: 'main-stage',

@@ -1,12 +1,8 @@
-import {act} from '@testing-library/react-native';
-
 import type {Account} from '@/api/types';
 
-import {buildPosition, buildSquare} from './factories';
-import type {FakeServices} from './fakes/createFakeServices';
-import {advanceTime, press} from './renderApp';
-import type {StoredMap} from './server/Database';
-import type {InMemoryServer} from './server/InMemoryServer';
+import {buildPosition, buildSquare} from '../factories';
+import type {StoredMap} from '../server/Database';
+import type {InMemoryServer} from '../server/InMemoryServer';
 
 export const GUIDE_LINK = 'https://squarely.test/m/quiet';
 
@@ -38,14 +34,4 @@ export function addGuide(
   });
   server.addPlace(map, {name: 'My door', ...buildPosition(buildSquare(2))});
   return {map, pondBench, palmHouse};
-}
-
-export async function openLink({incomingLinks}: FakeServices, url: string) {
-  act(() => incomingLinks.openUrl(url));
-  await advanceTime();
-}
-
-export async function openMapDetail(title: string) {
-  await press(/switch map$/);
-  await press(`Places in ${title}`);
 }
