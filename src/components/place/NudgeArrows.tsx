@@ -5,7 +5,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {getNeighborSquare} from '@/square';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {
+  formatShortAddress,
+  getNeighborSquare,
+  getSquareAddress,
+} from '@/square';
 import type {Square} from '@/types/geo';
 
 import {IconButton} from '../IconButton';
@@ -25,6 +30,7 @@ interface Props {
 
 export function NudgeArrows({square, onChange}: Props) {
   const {t} = useTranslation();
+  useAnnouncement(formatShortAddress(getSquareAddress(square)));
   return (
     <View className="flex-row items-center gap-1.5">
       <Text

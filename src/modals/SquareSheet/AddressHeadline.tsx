@@ -7,7 +7,6 @@ import {CopyAddressButton} from '@/components/place/CopyAddressButton';
 import {NearestStreet} from '@/components/place/NearestStreet';
 import {Tag} from '@/components/Tag';
 import {Touchable} from '@/components/Touchable';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {encodeSquareCode, formatShortAddress, getSquareAddress} from '@/square';
 import {GUTTER} from '@/theme/tokens';
@@ -41,8 +40,6 @@ export function AddressHeadline({
     (width - RESERVED_WIDTH) /
       (formatShortAddress(address).length * CHARACTER_WIDTH_EM),
   );
-
-  useAnnouncement(formatShortAddress(address));
 
   function openSpokenAddress() {
     navigation.navigate('SpokenAddress', {

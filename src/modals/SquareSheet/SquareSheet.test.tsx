@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {decodeSquareCode, getSquareCenter} from '@/square';
 import {buildPosition} from '@test/factories';
@@ -121,5 +122,29 @@ test('hands the square to the map app of the phone', async () => {
 
   expect(share.mapTargets).toEqual([
     {position: getSquareCenter(SQUARE), label: 'river · lantern · 27'},
+  ]);
+});
+
+test('says so when the phone has no maps app', async () => {
+  const {share} = await openSquare();
+  share.openInMaps = () => Promise.reject(new Error('No Activity found'));
+
+  await press('Say it');
+  await press('Open in maps');
+
+  expect(
+    screen.getByText('This phone has no maps app to open.'),
+  ).toBeOnTheScreen();
+});
+
+test('announces the address that an arrow moves to', async () => {
+  await openSquare();
+  await press('One square north');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await press('One square south');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['river · lantern · 27'],
   ]);
 });

@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {IconTile} from '@/components/IconTile';
 import {Notice} from '@/components/Notice';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useMap} from '@/hooks/useLocalStore';
 import {useOutgoingPings} from '@/hooks/usePings';
 import {useServices} from '@/hooks/useServices';
@@ -41,13 +42,14 @@ export function PingDelivery({mapId, onClose}: Props) {
   const cancelPing = useCancelPing();
   const mapTitle = useMap(mapId)?.title ?? '';
   const ping = useOutgoingPings().find(outgoing => outgoing.mapId === mapId);
+  useAnnouncement(ping && t(`pings.delivery.${ping.status}.title`));
 
   if (!ping) {
     return null;
   }
   const {status, errorCode} = ping;
   return (
-    <View aria-live="polite">
+    <View>
       <SheetHeading
         tile={<DeliveryTile status={status} />}
         title={t(`pings.delivery.${status}.title`)}
