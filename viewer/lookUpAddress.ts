@@ -46,7 +46,7 @@ function createRow(
     : '';
   return {
     squareCode: encodeSquareCode(square),
-    title: formatShortAddress(address),
+    title: formatShortAddress(square),
     detail: `${MATCH_PREFIXES[kind]}Area ${address.areaCode}${distance}`,
     isExact: kind === 'exact',
   };

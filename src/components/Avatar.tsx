@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 
+import {getTextSeed} from '@/theme/getTextSeed';
 import {MAP_COLORS, ON_MAP_COLOR} from '@/theme/tokens';
 
 import {Text} from './Text';
@@ -7,11 +8,7 @@ import {Text} from './Text';
 const AVATAR_COLORS = Object.values(MAP_COLORS);
 
 function getAvatarColor(userId: string): string | undefined {
-  const codeSum = [...userId].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
-    0,
-  );
-  return AVATAR_COLORS[codeSum % AVATAR_COLORS.length];
+  return AVATAR_COLORS[getTextSeed(userId) % AVATAR_COLORS.length];
 }
 
 interface Props {

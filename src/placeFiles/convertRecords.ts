@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 
 import {MAX_PLACE_NAME_LENGTH, MAX_PLACE_NOTE_LENGTH} from '@/api/limits';
 import {decodeLinkText} from '@/links';
-import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
+import {formatShortAddress, getSquareAt} from '@/square';
 import type {LatLon} from '@/types/geo';
 
 import {createFieldReader, type Fields} from './fields';
@@ -24,8 +24,7 @@ export function createImportedPlace(
   text: PlaceText,
   position: LatLon,
 ): ImportedPlace {
-  const name =
-    text.name || formatShortAddress(getSquareAddress(getSquareAt(position)));
+  const name = text.name || formatShortAddress(getSquareAt(position));
   return {...text, name, lat: position.lat, lon: position.lon};
 }
 

@@ -5,9 +5,12 @@ import {
   encodeSquareCode,
   formatShortAddress,
   getNatoSpelling,
-  parseSquareCode,
 } from '.';
-import {decodeWithVocabulary, encodeWithVocabulary} from './address';
+import {
+  decodeWithVocabulary,
+  encodeWithVocabulary,
+  getSquareAddress,
+} from './address';
 import {createVocabulary} from './vocabulary';
 import wordList from './wordList.json';
 
@@ -46,7 +49,7 @@ test.each([
 });
 
 test('splits a code of any letter case into its parts', () => {
-  expect(parseSquareCode('River.LANTERN.27.xu093')).toEqual({
+  expect(getSquareAddress(decodeSquareCode('River.LANTERN.27.xu093'))).toEqual({
     firstWord: 'river',
     secondWord: 'lantern',
     blockNumber: 27,
@@ -55,7 +58,7 @@ test('splits a code of any letter case into its parts', () => {
 });
 
 test('formats the short address without the area code', () => {
-  expect(formatShortAddress(parseSquareCode('river.lantern.27.XU093'))).toBe(
+  expect(formatShortAddress(decodeSquareCode('river.lantern.27.XU093'))).toBe(
     'river · lantern · 27',
   );
 });

@@ -70,13 +70,8 @@ export function decodeSquareCode(code: string): Square | null {
   return decodeWithVocabulary(code, VOCABULARY);
 }
 
-/** The parts of `code`, with any retired word replaced. Null when it names no square. */
-export function parseSquareCode(code: string): SquareAddress | null {
-  const square = decodeSquareCode(code);
-  return square && getSquareAddress(square);
-}
-
 /** Returns the short address, such as `river · lantern · 27`. */
-export function formatShortAddress(address: SquareAddress): string {
-  return `${address.firstWord} · ${address.secondWord} · ${address.blockNumber}`;
+export function formatShortAddress(square: Square): string {
+  const {firstWord, secondWord, blockNumber} = getSquareAddress(square);
+  return `${firstWord} · ${secondWord} · ${blockNumber}`;
 }

@@ -3,7 +3,6 @@ export {
   encodeSquareCode,
   formatShortAddress,
   getSquareAddress,
-  parseSquareCode,
   type SquareAddress,
 } from './address';
 export {

@@ -1,8 +1,8 @@
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
 import {memo, useId} from 'react';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
+import {getTextSeed} from '@/theme/getTextSeed';
 import {MAP_COLORS, ON_MAP_COLOR, THEME_COLORS} from '@/theme/tokens';
 
 const COLUMN_COUNT = 20;
@@ -31,7 +31,7 @@ function getBarHeight(column: number, seed: number): number {
 
 /** Bars of grid squares on a gradient, both of which depend only on `eventId`. */
 export const CoverArtwork = memo(({eventId}: {eventId: string}) => {
-  const seed = sumBy([...eventId], character => character.charCodeAt(0));
+  const seed = getTextSeed(eventId);
   const gradientId = useId();
   const [startColor, endColor] = GRADIENTS[seed % GRADIENTS.length] ?? [];
 

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
 
+import {getTextSeed} from '@/theme/getTextSeed';
 import type {ScreenPoint} from '@/types/mapView';
 
 export const COVER_WIDTH = 360;
@@ -47,7 +47,7 @@ function buildPins(seed: number, pinCount: number): ScreenPoint[] {
 
 /** An imaginary street plan with a trail of pins. A title always gives the same one. */
 export function buildCoverLayout(title: string, placeCount: number) {
-  const seed = sumBy([...title], character => character.charCodeAt(0));
+  const seed = getTextSeed(title);
   return {
     rotationDegrees: (getNoise(seed, -1) * 2 - 1) * MAX_ROTATION_DEGREES,
     blocks: buildBlocks(seed),

@@ -5,6 +5,9 @@ import {Text} from '@/components/Text';
 import {useTheme} from '@/hooks/useTheme';
 import type {Padding} from '@/types/mapView';
 
+/** Allows for the two lines that a long attribution takes on a narrow screen. */
+export const ATTRIBUTION_HEIGHT = 40;
+
 const BACKGROUND_ALPHA_HEX = 'E0';
 const NARROW_WINDOW_WIDTH = 360;
 

@@ -6,11 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {
-  formatShortAddress,
-  getNeighborSquare,
-  getSquareAddress,
-} from '@/square';
+import {formatShortAddress, getNeighborSquare} from '@/square';
 import type {Square} from '@/types/geo';
 
 import {IconButton} from '../IconButton';
@@ -30,7 +26,7 @@ interface Props {
 
 export function NudgeArrows({square, onChange}: Props) {
   const {t} = useTranslation();
-  useAnnouncement(formatShortAddress(getSquareAddress(square)));
+  useAnnouncement(formatShortAddress(square));
   return (
     <View className="flex-row items-center gap-1.5">
       <Text

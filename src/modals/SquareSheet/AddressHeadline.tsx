@@ -38,7 +38,7 @@ export function AddressHeadline({
   const fontSize = Math.min(
     maxFontSize * fontScale,
     (width - RESERVED_WIDTH) /
-      (formatShortAddress(address).length * CHARACTER_WIDTH_EM),
+      (formatShortAddress(square).length * CHARACTER_WIDTH_EM),
   );
 
   function openSpokenAddress() {

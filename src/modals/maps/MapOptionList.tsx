@@ -1,4 +1,4 @@
-import {Fragment, useMemo, useState, type ReactNode} from 'react';
+import {Fragment, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -6,11 +6,15 @@ import type {PlaceMap} from '@/api/types';
 import {Button} from '@/components/Button';
 import {SearchField} from '@/components/SearchField';
 import {Text} from '@/components/Text';
-import {createTextIndex, searchTextIndex} from '@/search';
+import {useTextFilter} from '@/hooks/useTextFilter';
 
 // A sheet does not recycle rows, and a user can have 200 maps.
 export const INITIAL_ROW_COUNT = 7;
 const PAGE_SIZE = 32;
+
+function getSearchFields(map: PlaceMap): string[] {
+  return [map.title];
+}
 
 interface Props {
   maps: PlaceMap[];
@@ -22,12 +26,8 @@ export function MapOptionList({maps, renderRow}: Props) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const index = useMemo(
-    () => createTextIndex(maps, map => [map.title]),
-    [maps],
-  );
+  const matches = useTextFilter(maps, getSearchFields, query);
   const hasQuery = query.trim() !== '';
-  const matches = hasQuery ? searchTextIndex(index, query, maps.length) : maps;
 
   return (
     <>

@@ -4,14 +4,14 @@ import type {GuidePlace, Place, PlaceMap} from '@/api/types';
 import {useServices} from '@/hooks/useServices';
 import {useSession} from '@/hooks/useSession';
 import {buildWebLink} from '@/links';
-import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
+import {formatShortAddress, getSquareAt} from '@/square';
 import type {Square} from '@/types/geo';
 
+import {useShowSheet} from '../useShowSheet';
 import {NoPlacesWarning} from './NoPlacesWarning';
 import {buildSquareLink, describeSquare} from './squareText';
 import {useMapLink} from './useMapLink';
 import {useShowLink} from './useShowLink';
-import {useShowSheet} from '../useShowSheet';
 
 /** Each function opens a sheet with the link that fits who may see its argument. */
 export function useShare() {
@@ -24,7 +24,7 @@ export function useShare() {
 
   function showSquareLink(square: Square, message: string, name?: string) {
     showLink({
-      title: name || formatShortAddress(getSquareAddress(square)),
+      title: name || formatShortAddress(square),
       message,
       text: describeSquare(square, name),
       url: buildSquareLink(serverUrl, square, name),

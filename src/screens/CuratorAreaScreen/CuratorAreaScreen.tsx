@@ -2,16 +2,13 @@ import Search from 'lucide-react-native/icons/search';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_ZOOM} from '@/basemap';
-import {
-  FLOATING_HEADER_HEIGHT,
-  FloatingHeader,
-} from '@/components/FloatingHeader';
+import {FloatingHeader} from '@/components/FloatingHeader';
 import {IconButton} from '@/components/IconButton';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
+import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {useBasemap} from '@/hooks/useBasemap';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {useFacilities} from '@/screens/shared/curator/queries';
@@ -29,11 +26,10 @@ export function CuratorAreaScreen({
 }: ScreenProps<'CuratorArea'>) {
   const {bbox: initialBbox, eventId, foundSquareCode} = route.params;
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
   const {source, defaultCamera} = useBasemap();
   const facilitiesOverlay = useFacilitiesOverlay(useFacilities(eventId).data);
   const mapRef = useRef<MapCanvasHandle>(null);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const {padding, setPanelHeight} = usePanelPadding();
   const [aspectRatio, setAspectRatio] = useState(
     initialBbox ? getAspectRatio(initialBbox) : 1,
   );
@@ -74,10 +70,7 @@ export function CuratorAreaScreen({
         initialView={initialBbox ? {bbox: initialBbox} : defaultCamera}
         accessibilityLabel={t('curator.area.map')}
         overlays={[facilitiesOverlay]}
-        padding={{
-          top: insets.top + FLOATING_HEADER_HEIGHT,
-          bottom: panelHeight,
-        }}>
+        padding={padding}>
         <AreaControls
           aspectRatio={aspectRatio}
           onAspectRatioChange={setAspectRatio}

@@ -2,15 +2,12 @@ import Move from 'lucide-react-native/icons/move';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {BottomPanel} from '@/components/BottomPanel';
-import {
-  FLOATING_HEADER_HEIGHT,
-  FloatingHeader,
-} from '@/components/FloatingHeader';
+import {FloatingHeader} from '@/components/FloatingHeader';
 import {IconButton} from '@/components/IconButton';
 import {MapCanvas} from '@/components/map/MapCanvas';
+import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {useMapSource} from '@/hooks/useMapSource';
 import {CELL_LEVELS} from '@/square';
 import type {ScreenProps} from '@/types/navigation';
@@ -29,14 +26,9 @@ export function DrillPickerScreen({
 }: ScreenProps<'DrillPicker'>) {
   const {mapCenter} = route.params;
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
   const mapSource = useMapSource(mapCenter);
   const {height} = useWindowDimensions();
-  const [panelHeight, setPanelHeight] = useState(0);
-  const padding = {
-    top: insets.top + FLOATING_HEADER_HEIGHT,
-    bottom: panelHeight,
-  };
+  const {padding, setPanelHeight} = usePanelPadding();
   const {mapRef, state, parent, touchedCell, ...picker} = useDrillPicker(
     mapCenter,
     height - padding.top - padding.bottom,

@@ -1,11 +1,12 @@
 import {MAX_ZOOM} from '@/basemap';
+import {ATTRIBUTION_HEIGHT} from '@/components/map/MapAttribution';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {getMetersPerPoint, offsetPosition} from '@/geo';
 import {
+  type Cell,
   CELL_SIZES_M,
   getCellBounds,
   getGridLines,
-  type Cell,
   type GridLine,
 } from '@/square';
 import type {Camera} from '@/types/mapView';
@@ -18,8 +19,6 @@ const MIN_REGION_WIDTH = 14;
 /** Fills the screen at MIN_REGION_WIDTH. */
 const REGION_GRID_RADIUS_M = 450_000;
 const CELL_FIT_OPTIONS = {margin: 4, maxZoom: MAX_ZOOM};
-/** The map's attribution takes two lines on a narrow screen. */
-export const ATTRIBUTION_HEIGHT = 40;
 
 function getRegionWidth({center, zoom}: Camera): number {
   return CELL_SIZES_M.region / getMetersPerPoint(center.lat, zoom);

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 
 import {deleteMap} from '@/api/maps';
 import type {MapKind} from '@/api/types';
-import {formatShortAddress, getSquareAddress} from '@/square';
+import {formatShortAddress} from '@/square';
 import {buildPosition, buildSquare} from '@test/factories';
 import {fakeMap} from '@test/fakes/FakeMapView';
 import {
@@ -75,11 +75,7 @@ test('opens a tapped place on the map', async () => {
 test.each([
   ['name, without its accent', 'cafe', 'Café hatch'],
   ['note', 'knock', 'Yard door'],
-  [
-    'address',
-    formatShortAddress(getSquareAddress(buildSquare(10))),
-    'Café hatch',
-  ],
+  ['address', formatShortAddress(buildSquare(10)), 'Café hatch'],
 ])('finds a place by its %s', async (_field, query, expectedName) => {
   await renderDetail();
   await press('Search this map');

@@ -1,12 +1,14 @@
 import {useAtomValue} from 'jotai';
+import intersection from 'lodash/intersection';
 import {useMemo} from 'react';
 
+import type {Place} from '@/api/types';
 import {accountStorageAtom, createStoredAtom} from '@/atoms/storage';
 import {usePlaces} from '@/hooks/useLocalStore';
 import {useMapCenter} from '@/hooks/useMapCenter';
-import {createTextIndex, searchTextIndex} from '@/search';
+import {useTextFilter} from '@/hooks/useTextFilter';
 
-import {sortPlaces, type PlaceOrder} from './sortPlaces';
+import {type PlaceOrder, sortPlaces} from './sortPlaces';
 
 export const placeOrderAtom = createStoredAtom<PlaceOrder>(
   accountStorageAtom,
@@ -14,36 +16,25 @@ export const placeOrderAtom = createStoredAtom<PlaceOrder>(
   'newest',
 );
 
+function getSearchFields({name, note, street, squareCode}: Place): string[] {
+  return [name, note, street, squareCode];
+}
+
 /** The map's places that match `query`, in the user's chosen order. */
 export function useListedPlaces(mapId: string, query: string) {
   const places = usePlaces(mapId);
   const order = useAtomValue(placeOrderAtom);
   const mapCenter = useMapCenter();
-  const hasQuery = query.trim() !== '';
+  const matches = useTextFilter(places, getSearchFields, query);
 
   const sortedPlaces = useMemo(
     () => sortPlaces(places, order, mapCenter),
     [places, order, mapCenter],
   );
-  const index = useMemo(
-    () =>
-      hasQuery
-        ? createTextIndex(places, place => [
-            place.name,
-            place.note,
-            place.street,
-            place.squareCode,
-          ])
-        : undefined,
-    [places, hasQuery],
+  const listedPlaces = useMemo(
+    () => intersection(sortedPlaces, matches),
+    [sortedPlaces, matches],
   );
-  const listedPlaces = useMemo(() => {
-    if (!index) {
-      return sortedPlaces;
-    }
-    const matches = new Set(searchTextIndex(index, query, index.length));
-    return sortedPlaces.filter(place => matches.has(place));
-  }, [sortedPlaces, index, query]);
 
   return {
     listedPlaces,

@@ -1,17 +1,14 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {getSquareZoom} from '@/basemap';
 import {BottomPanel} from '@/components/BottomPanel';
 import {Button} from '@/components/Button';
-import {
-  FLOATING_HEADER_HEIGHT,
-  FloatingHeader,
-} from '@/components/FloatingHeader';
+import {FloatingHeader} from '@/components/FloatingHeader';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
+import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {NudgeArrows} from '@/components/place/NudgeArrows';
 import {SquareSummary} from '@/components/place/SquareSummary';
 import {useActiveMap} from '@/hooks/useActiveMap';
@@ -33,7 +30,6 @@ import type {ScreenProps} from '@/types/navigation';
 export function MovePlaceScreen({navigation, route}: ScreenProps<'MovePlace'>) {
   const {squareCode, placeId} = route.params;
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
   const {places} = useSession();
   const runEdit = useRunEdit();
   const {showSquare} = useShowOnMap();
@@ -43,7 +39,7 @@ export function MovePlaceScreen({navigation, route}: ScreenProps<'MovePlace'>) {
   const placesOverlay = usePlacesOverlay(useActiveMap(), placeId);
   const mapRef = useRef<MapCanvasHandle>(null);
   const [square, setSquare] = useState(initialSquare);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const {padding, setPanelHeight} = usePanelPadding();
 
   function selectSquare(nextSquare: Square) {
     setSquare(nextSquare);
@@ -69,10 +65,7 @@ export function MovePlaceScreen({navigation, route}: ScreenProps<'MovePlace'>) {
         accessibilityLabel={t('home.map')}
         overlays={[placesOverlay]}
         selectedSquare={square}
-        padding={{
-          top: insets.top + FLOATING_HEADER_HEIGHT,
-          bottom: panelHeight,
-        }}
+        padding={padding}
         onPress={position => selectSquare(getSquareAt(position))}
       />
       <FloatingHeader dismissKind="close" title={t('places.move.title')} />

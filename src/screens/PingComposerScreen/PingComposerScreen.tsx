@@ -2,16 +2,13 @@ import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {getSquareZoom} from '@/basemap';
 import {BottomPanel} from '@/components/BottomPanel';
-import {
-  FLOATING_HEADER_HEIGHT,
-  FloatingHeader,
-} from '@/components/FloatingHeader';
+import {FloatingHeader} from '@/components/FloatingHeader';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
+import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {usePlaces} from '@/hooks/useLocalStore';
@@ -30,7 +27,6 @@ const CHOOSING_ZOOM = 17;
 export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
   const {mapCenter, squareCode, eventId} = route.params;
   const {t} = useTranslation();
-  const topInset = useSafeAreaInsets().top + FLOATING_HEADER_HEIGHT;
   const {pingOutbox} = useSession();
   const mapRef = useRef<MapCanvasHandle>(null);
   const mapSource = useMapSource(mapCenter);
@@ -40,7 +36,7 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
   const placesOverlay = usePlacesOverlay(activeMap);
   const facilitiesOverlay = useFacilitiesOverlay(facilities);
   const [sentMapId, setSentMapId] = useState<string>();
-  const [panelHeight, setPanelHeight] = useState(0);
+  const {padding, setPanelHeight} = usePanelPadding();
   const [square, setSquare] = useState(() =>
     squareCode ? decodeSquareCode(squareCode) : null,
   );
@@ -79,7 +75,7 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
         accessibilityLabel={t('home.map')}
         overlays={[facilitiesOverlay, placesOverlay]}
         pings={draftPings}
-        padding={{top: topInset, bottom: panelHeight}}
+        padding={padding}
         onPress={position => selectSquare(getSquareAt(position))}
         onFeaturePress={({id}) => selectPin(id)}
       />
@@ -87,7 +83,7 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
-        style={[StyleSheet.absoluteFill, {paddingTop: topInset}]}>
+        style={[StyleSheet.absoluteFill, {paddingTop: padding.top}]}>
         <BottomPanel className="mt-auto" onHeightChange={setPanelHeight}>
           <ScrollView
             alwaysBounceVertical={false}

@@ -6,25 +6,26 @@ import {View} from 'react-native';
 import {MAX_PLACE_NAME_LENGTH, MAX_PLACE_NOTE_LENGTH} from '@/api/limits';
 import {Button} from '@/components/Button';
 import {FormTextField} from '@/components/FormTextField';
+import {MapChipField} from '@/components/MapChipField';
 import {AlreadySavedNotice} from '@/components/place/AlreadySavedNotice';
 import {SquareSummary} from '@/components/place/SquareSummary';
 import {ScreenFrame} from '@/components/ScreenFrame';
-import {useMap, usePlace} from '@/hooks/useLocalStore';
+import {useMap, useMaps, usePlace} from '@/hooks/useLocalStore';
 import {useReverseLookup} from '@/hooks/useReverseLookup';
 import {useSquareOfCode} from '@/hooks/useSquareOfCode';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
 import {useRunEditOnce} from '@/modals/useRunEdit';
 import type {ScreenProps} from '@/types/navigation';
 
-import {MapField} from './components/MapField';
 import {VisibilityField} from './components/VisibilityField';
-import {usePlaceForm, type PlaceFormValues} from './usePlaceForm';
+import {type PlaceFormValues, usePlaceForm} from './usePlaceForm';
 import {useSubmitPlace} from './useSubmitPlace';
 
 export function PlaceFormScreen({navigation, route}: ScreenProps<'PlaceForm'>) {
   const {squareCode, placeId, suggestedName} = route.params;
   const {t} = useTranslation();
   const runEditOnce = useRunEditOnce();
+  const maps = useMaps();
   const place = usePlace(placeId);
   const square = useSquareOfCode(squareCode);
   const nearest = useReverseLookup(square).data;
@@ -110,7 +111,15 @@ export function PlaceFormScreen({navigation, route}: ScreenProps<'PlaceForm'>) {
           characterLimit={MAX_PLACE_NOTE_LENGTH}
         />
       </View>
-      <MapField selectedMap={map} onChange={changeMap} />
+      {maps.length > 0 && (
+        <MapChipField
+          label={t('places.form.map')}
+          maps={maps}
+          selectedId={map?.id}
+          onChange={changeMap}
+          className="pb-5"
+        />
+      )}
       <VisibilityField control={control} map={map} />
     </ScreenFrame>
   );

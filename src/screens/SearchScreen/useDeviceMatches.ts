@@ -3,7 +3,7 @@ import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {createTextIndex, searchTextIndex} from '@/search';
-import {formatShortAddress, getSquareAddress, isSameSquare} from '@/square';
+import {formatShortAddress, isSameSquare} from '@/square';
 import type {Square} from '@/types/geo';
 
 import type {
@@ -15,7 +15,7 @@ import type {
 import type {DeviceItems} from './useDeviceItems';
 
 function getPlaceFields({place, square}: PlaceItem): string[] {
-  const address = formatShortAddress(getSquareAddress(square));
+  const address = formatShortAddress(square);
   return [place.name, place.note, place.street, address];
 }
 

@@ -48,9 +48,7 @@ export function SpokenAddressScreen({route}: ScreenProps<'SpokenAddress'>) {
           variant="tinted"
           icon={ExternalLink}
           label={t('square.openInMaps')}
-          onPress={() =>
-            openInMaps(center, name ?? formatShortAddress(address))
-          }
+          onPress={() => openInMaps(center, name ?? formatShortAddress(square))}
         />
       }>
       <View className="grow gap-3 px-gutter pt-2">

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,12 +7,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Facility} from '@/api/events';
 import {BottomPanel} from '@/components/BottomPanel';
 import {EventHeader} from '@/components/event/EventHeader';
-import {
-  FLOATING_HEADER_HEIGHT,
-  FloatingHeader,
-} from '@/components/FloatingHeader';
+import {FloatingHeader} from '@/components/FloatingHeader';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
+import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {isInBbox} from '@/geo';
 import {useActiveMap} from '@/hooks/useActiveMap';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
@@ -44,7 +42,7 @@ export function WalkingRouteScreen({
   const insets = useSafeAreaInsets();
   const pickNearest = usePickNearest();
   const mapRef = useRef<MapCanvasHandle>(null);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const {padding, setPanelHeight} = usePanelPadding();
   const square = useMemo(() => getSquareAt(destination), [destination]);
 
   const packs = findPacksAt(useInstalledPacks(), destination, eventId);
@@ -114,10 +112,7 @@ export function WalkingRouteScreen({
         ])}
         pings={pings}
         selectedSquare={facility ? null : square}
-        padding={{
-          top: insets.top + FLOATING_HEADER_HEIGHT,
-          bottom: panelHeight,
-        }}
+        padding={padding}
         onPress={isChoosing ? startState.startAt : undefined}
         onFeaturePress={isChoosing ? ({id}) => startAtPin(id) : undefined}
       />

@@ -5,8 +5,8 @@ import {View} from 'react-native';
 import type {CuratorEvent} from '@/api/curator';
 import {EventCover} from '@/components/event/EventCover';
 import {Icon} from '@/components/Icon';
+import {ListCard} from '@/components/ListCard';
 import {Text} from '@/components/Text';
-import {Touchable} from '@/components/Touchable';
 import {useFormatEventDates} from '@/hooks/useFormatEventDates';
 import {
   EventStatusTag,
@@ -28,10 +28,9 @@ export function CuratorEventCard({event, onPress}: Props) {
   const status = t(`curator.status.${getDisplayStatus(event)}`);
 
   return (
-    <Touchable
-      aria-label={[event.title, status, ...details].join(', ')}
-      onPress={onPress}
-      className="mx-gutter mb-3 overflow-hidden rounded-card border border-border">
+    <ListCard
+      accessibilityLabel={[event.title, status, ...details].join(', ')}
+      onPress={onPress}>
       <EventCover event={event} />
       <View className="absolute left-3 top-3">
         <EventStatusTag event={event} />
@@ -47,6 +46,6 @@ export function CuratorEventCard({event, onPress}: Props) {
         </View>
         <Icon icon={ChevronRight} tone="muted" />
       </View>
-    </Touchable>
+    </ListCard>
   );
 }

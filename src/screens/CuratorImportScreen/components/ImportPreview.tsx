@@ -6,9 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {CuratorEvent} from '@/api/curator';
-import {CheckMark} from '@/components/CheckMark';
+import {CheckRow} from '@/components/CheckRow';
 import {IconTile} from '@/components/IconTile';
-import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {isInBbox} from '@/geo';
@@ -87,13 +86,12 @@ export function ImportPreview({event, currentContents, fileName, plan}: Props) {
         unresolvedCount={unresolvedRows.length}
       />
       {plan.paths.length > 0 && (
-        <ListRow
+        <CheckRow
           role="checkbox"
-          aria-checked={includesPaths}
+          isChecked={includesPaths}
           leading={<IconTile icon={PenLine} tone="brand" />}
           title={t('curator.pathCount', {count: plan.paths.length})}
           subtitle={t('curator.import.pathsHint')}
-          trailing={<CheckMark isChecked={includesPaths} />}
           onPress={() => setIncludesPaths(!includesPaths)}
         />
       )}

@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Avatar} from '@/components/Avatar';
-import {CheckMark} from '@/components/CheckMark';
+import {CheckRow} from '@/components/CheckRow';
 import {IconTile} from '@/components/IconTile';
-import {ListRow} from '@/components/ListRow';
 import {SheetHeading} from '@/modals/SheetHeading';
 
 import type {MapOutcome, OwnedSharedMap} from '../useMapOutcomes';
@@ -32,24 +31,22 @@ export function OutcomeChooser({map, otherMembers, outcome, onChoose}: Props) {
           const {userId, displayName} = member;
           const isChosen = userId === newOwnerId;
           return (
-            <ListRow
+            <CheckRow
               key={userId}
               role="radio"
-              aria-checked={isChosen}
+              isChecked={isChosen}
               leading={<Avatar userId={userId} displayName={displayName} />}
               title={t('account.delete.chooser.transfer', {name: displayName})}
-              trailing={<CheckMark shape="radio" isChecked={isChosen} />}
               onPress={() => onChoose({type: 'transfer', newOwner: member})}
             />
           );
         })}
-        <ListRow
+        <CheckRow
           role="radio"
-          aria-checked={isDeleteChosen}
+          isChecked={isDeleteChosen}
           leading={<IconTile icon={Trash} tone="danger" />}
           title={t('account.delete.chooser.delete')}
           titleTone="danger"
-          trailing={<CheckMark shape="radio" isChecked={isDeleteChosen} />}
           onPress={() => onChoose({type: 'delete'})}
         />
       </View>

@@ -7,14 +7,14 @@ import {ARROWS} from '@/components/place/NudgeArrows';
 import {Text} from '@/components/Text';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useFormatOffset} from '@/hooks/useFormatOffset';
-import {formatShortAddress, getSquareAddress, type Cell} from '@/square';
+import {type Cell, formatShortAddress} from '@/square';
 import type {LatLon} from '@/types/geo';
 
 import {
+  type DrillState,
   findNeighborCell,
   getCellCenter,
   isPositionInCell,
-  type DrillState,
 } from '../drillState';
 
 interface Props {
@@ -29,7 +29,7 @@ function useCellDescription(cell: Cell, origin: LatLon): string {
   const formatOffset = useFormatOffset();
   const level = t(`drill.level.${cell.level}`);
   if (cell.level === 'spot') {
-    return formatShortAddress(getSquareAddress(cell.southWest));
+    return formatShortAddress(cell.southWest);
   }
   if (isPositionInCell(origin, cell)) {
     return t('drill.arrows.atStart', {level});

@@ -1,10 +1,9 @@
-import {View, type GestureResponderEvent} from 'react-native';
+import {type GestureResponderEvent, View} from 'react-native';
 
+import {ATTRIBUTION_HEIGHT} from '@/components/map/MapAttribution';
 import {useMapCamera} from '@/components/map/useMapCamera';
 import {unprojectFromScreen} from '@/geo';
 import type {LatLon} from '@/types/geo';
-
-import {ATTRIBUTION_HEIGHT} from '../camera';
 
 interface Props {
   /** Receives null when the touch ends. */

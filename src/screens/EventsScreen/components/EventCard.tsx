@@ -8,6 +8,7 @@ import type {EventMap} from '@/api/events';
 import {Button} from '@/components/Button';
 import {EventCover} from '@/components/event/EventCover';
 import {IconButton} from '@/components/IconButton';
+import {ListCard} from '@/components/ListCard';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
@@ -43,7 +44,7 @@ export const EventCard = memo(({event, pack, isUnlisted}: Props) => {
     pack?.installed && pack.state !== 'ready' && (isBusy || !isUnlisted);
 
   return (
-    <View className="mx-gutter mb-3 overflow-hidden rounded-card border border-border">
+    <ListCard>
       <EventCover event={event} />
       <View className="gap-3 p-4">
         <View className={ROW_CLASSES}>
@@ -98,6 +99,6 @@ export const EventCard = memo(({event, pack, isUnlisted}: Props) => {
           className="absolute right-2 top-2 bg-surface"
         />
       )}
-    </View>
+    </ListCard>
   );
 });

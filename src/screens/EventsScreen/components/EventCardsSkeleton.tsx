@@ -1,14 +1,13 @@
 import {View} from 'react-native';
 
+import {ListCard} from '@/components/ListCard';
 import {Skeleton} from '@/components/Skeleton';
 
 export function EventCardsSkeleton() {
   return (
     <Skeleton>
       {[0, 1].map(index => (
-        <View
-          key={index}
-          className="mx-gutter mb-3 overflow-hidden rounded-card border border-border">
+        <ListCard key={index}>
           <View className="h-28 bg-fill" />
           <View className="flex-row items-center gap-3 p-4">
             <View className="flex-1 gap-2">
@@ -17,7 +16,7 @@ export function EventCardsSkeleton() {
             </View>
             <View className="h-11 w-28 rounded-full bg-fill" />
           </View>
-        </View>
+        </ListCard>
       ))}
     </Skeleton>
   );

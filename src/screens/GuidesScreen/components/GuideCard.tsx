@@ -4,16 +4,14 @@ import {View} from 'react-native';
 
 import {Byline} from '@/components/guide/Byline';
 import {GuideCover} from '@/components/guide/GuideCover';
+import {ListCard} from '@/components/ListCard';
 import {Skeleton} from '@/components/Skeleton';
 import {Tag} from '@/components/Tag';
 import {Text} from '@/components/Text';
-import {Touchable} from '@/components/Touchable';
 import {useFormatDistance} from '@/hooks/useFormatDistance';
 
 import type {DirectoryEntry} from '../useGuideDirectory';
 
-const CARD_CLASSES =
-  'mx-gutter mb-3 overflow-hidden rounded-card border border-border';
 const IN_AREA_DISTANCE_M = 100;
 
 interface Props {
@@ -27,7 +25,7 @@ export function GuideCard({guide, onPress}: Props) {
   const {title, introduction, authorName, placeCount, distanceM} = guide;
 
   return (
-    <Touchable onPress={onPress} className={CARD_CLASSES}>
+    <ListCard onPress={onPress}>
       <GuideCover title={title} color={guide.colour} placeCount={placeCount} />
       <View className="gap-2.5 p-4">
         <View className="gap-1">
@@ -57,7 +55,7 @@ export function GuideCard({guide, onPress}: Props) {
           )}
         </View>
       </View>
-    </Touchable>
+    </ListCard>
   );
 }
 
@@ -65,7 +63,7 @@ export function GuideCardsSkeleton({cardCount}: {cardCount: number}) {
   return (
     <Skeleton>
       {Array.from({length: cardCount}, (_, index) => (
-        <View key={index} className={CARD_CLASSES}>
+        <ListCard key={index}>
           <View className="h-28 bg-fill" />
           <View className="gap-3 p-4">
             <View className="h-4 w-1/2 rounded-full bg-fill" />
@@ -73,7 +71,7 @@ export function GuideCardsSkeleton({cardCount}: {cardCount: number}) {
             <View className="h-3 w-4/5 rounded-full bg-fill" />
             <View className="h-6 w-2/5 rounded-full bg-fill" />
           </View>
-        </View>
+        </ListCard>
       ))}
     </Skeleton>
   );

@@ -3,9 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 
 import {MAX_PLACE_COUNT} from '@/api/limits';
-import {CheckMark} from '@/components/CheckMark';
+import {CheckRow} from '@/components/CheckRow';
 import {IconTile} from '@/components/IconTile';
-import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 
 import type {ImportPlan} from '../useImportPlan';
@@ -28,16 +27,15 @@ export function PlanNotices({plan}: {plan: ImportPlan}) {
         />
       )}
       {plan.duplicateCount > 0 && (
-        <ListRow
+        <CheckRow
           role="checkbox"
-          aria-checked={plan.skipsDuplicates}
+          isChecked={plan.skipsDuplicates}
           leading={<IconTile icon={CopyX} tone="brand" />}
           title={t('files.preview.skipDuplicates', {
             count: plan.duplicateCount,
           })}
           subtitle={t('files.preview.duplicatesHint')}
           subtitleLineCount={3}
-          trailing={<CheckMark isChecked={plan.skipsDuplicates} />}
           onPress={() => plan.setSkipsDuplicates(!plan.skipsDuplicates)}
           className="-my-2"
         />

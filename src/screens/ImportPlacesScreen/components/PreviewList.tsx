@@ -12,7 +12,7 @@ import {SectionHeading} from '@/components/SectionHeading';
 import type {ImportedPlace, UnresolvedPlace} from '@/placeFiles';
 import {UnresolvedRow} from '@/screens/shared/fileImport/UnresolvedRow';
 import type {FoundSquares} from '@/screens/shared/fileImport/useFoundSquares';
-import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
+import {formatShortAddress, getSquareAt} from '@/square';
 import {MAP_COLORS} from '@/theme/tokens';
 
 /** Keeps the title field and its error above the footer, which rides on the keyboard. */
@@ -81,8 +81,7 @@ export function PreviewList({
             leading={<IconTile icon={Bookmark} color={MAP_COLORS[color]} />}
             title={item.place.name}
             subtitle={
-              item.place.note ||
-              formatShortAddress(getSquareAddress(getSquareAt(item.place)))
+              item.place.note || formatShortAddress(getSquareAt(item.place))
             }
           />
         );

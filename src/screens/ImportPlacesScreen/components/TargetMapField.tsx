@@ -1,18 +1,14 @@
-import sortBy from 'lodash/sortBy';
 import Plus from 'lucide-react-native/icons/plus';
-import {useState} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {MAX_MAP_TITLE_LENGTH} from '@/api/limits';
 import {Chip} from '@/components/Chip';
-import {ChipRow} from '@/components/ChipRow';
 import {FormTextField} from '@/components/FormTextField';
-import {Text} from '@/components/Text';
+import {MapChipField} from '@/components/MapChipField';
 import {useMaps} from '@/hooks/useLocalStore';
 import type {MapDraft} from '@/sync';
-import {MAP_COLORS} from '@/theme/tokens';
 
 interface Props {
   /** Undefined selects a new map, whose title `control` holds. */
@@ -23,18 +19,15 @@ interface Props {
 
 export function TargetMapField({mapId, control, onChange}: Props) {
   const {t} = useTranslation();
-  const [initialMapId] = useState(mapId);
-  const maps = sortBy(useMaps(), ({id}) => id !== initialMapId);
+  const maps = useMaps();
   return (
     <>
-      <View
-        role="radiogroup"
-        aria-label={t('files.preview.destination')}
-        className="gap-1.5">
-        <Text variant="label" className="px-gutter">
-          {t('files.preview.destination')}
-        </Text>
-        <ChipRow isInForm>
+      <MapChipField
+        label={t('files.preview.destination')}
+        maps={maps}
+        selectedId={mapId}
+        onChange={onChange}
+        leadingChip={
           <Chip
             role="radio"
             icon={Plus}
@@ -42,18 +35,8 @@ export function TargetMapField({mapId, control, onChange}: Props) {
             isSelected={mapId === undefined}
             onPress={() => onChange(undefined)}
           />
-          {maps.map(({id, title, colour}) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={title}
-              swatchColor={MAP_COLORS[colour]}
-              isSelected={id === mapId}
-              onPress={() => onChange(id)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+        }
+      />
       {mapId === undefined && (
         <View className="px-gutter">
           <FormTextField

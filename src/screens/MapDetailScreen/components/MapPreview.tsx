@@ -4,6 +4,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {PlaceMap} from '@/api/types';
+import {ATTRIBUTION_HEIGHT} from '@/components/map/MapAttribution';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {Touchable} from '@/components/Touchable';
@@ -18,7 +19,6 @@ import type {MapOverlay} from '@/types/mapView';
 
 const WINDOW_HEIGHT_FRACTION = 0.3;
 const EMPTY_MAP_ZOOM = 14;
-const ATTRIBUTION_HEIGHT = 40;
 const CLUSTER_RADIUS = 30;
 
 /** The preview has no room for names, and the usual radius would merge most of its pins. */

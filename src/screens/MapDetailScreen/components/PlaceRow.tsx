@@ -13,12 +13,12 @@ import {getDistanceM} from '@/geo';
 import {useFormatDistance} from '@/hooks/useFormatDistance';
 import {useOtherOwnerName} from '@/hooks/useOtherOwnerName';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
-import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
+import {formatShortAddress, getSquareAt} from '@/square';
 import {getSharedVisibility} from '@/sync';
 import type {LatLon} from '@/types/geo';
 
-import {VisibilityToggle} from './VisibilityToggle';
 import type {PlaceSelection} from '../usePlaceSelection';
+import {VisibilityToggle} from './VisibilityToggle';
 
 interface Props {
   place: Place;
@@ -108,7 +108,7 @@ function Subtitle({
         </Text>
       )}
       <Text variant="detail" tone="muted" className="shrink">
-        {formatShortAddress(getSquareAddress(getSquareAt(place)))}
+        {formatShortAddress(getSquareAt(place))}
       </Text>
       <UnsyncedTag id={place.id} />
       {isSearchResult && details !== '' && (

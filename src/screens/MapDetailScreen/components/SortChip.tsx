@@ -3,9 +3,8 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CheckMark} from '@/components/CheckMark';
+import {CheckRow} from '@/components/CheckRow';
 import {Chip} from '@/components/Chip';
-import {ListRow} from '@/components/ListRow';
 import {SheetHeading} from '@/modals/SheetHeading';
 import {useShowSheet} from '@/modals/useShowSheet';
 
@@ -25,16 +24,13 @@ export function SortChip() {
         <SheetHeading title={title} />
         <View role="radiogroup" aria-label={title}>
           {PLACE_ORDERS.map(option => (
-            <ListRow
+            <CheckRow
               key={option}
               role="radio"
-              aria-checked={option === order}
+              isChecked={option === order}
               title={t(`maps.detail.sort.${option}`)}
               subtitle={t(`maps.detail.sort.description.${option}`)}
               subtitleLineCount={2}
-              trailing={
-                <CheckMark shape="radio" isChecked={option === order} />
-              }
               onPress={() => close(option)}
             />
           ))}

@@ -11,10 +11,9 @@ import {MAX_PING_MESSAGE_LENGTH} from '@/api/limits';
 import type {PingDuration} from '@/api/pings';
 import type {PlaceMap} from '@/api/types';
 import {Button} from '@/components/Button';
-import {Chip} from '@/components/Chip';
-import {ChipRow} from '@/components/ChipRow';
 import {FormTextField} from '@/components/FormTextField';
 import {IconTile} from '@/components/IconTile';
+import {MapChipField} from '@/components/MapChipField';
 import {SquareSummary} from '@/components/place/SquareSummary';
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {useTextSchema} from '@/hooks/useTextSchema';
@@ -23,7 +22,6 @@ import {SheetHeading} from '@/modals/SheetHeading';
 import {useDiscardGuard} from '@/modals/useDiscardGuard';
 import {encodeSquareCode} from '@/square';
 import type {PingDraft} from '@/sync';
-import {MAP_COLORS} from '@/theme/tokens';
 import type {Square} from '@/types/geo';
 
 const DURATIONS: PingDuration[] = [15, 30, 60];
@@ -87,20 +85,13 @@ export function PingForm({square, sharedMaps, defaultMap, onSend}: Props) {
           onChange={setDurationMinutes}
         />
       </View>
-      <View role="radiogroup" aria-label={t('pings.composer.map')}>
-        <ChipRow isInForm>
-          {sharedMaps.map(({id, title, colour}) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={title}
-              swatchColor={MAP_COLORS[colour]}
-              isSelected={id === map.id}
-              onPress={() => setMapId(id)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <MapChipField
+        isLabelHidden
+        label={t('pings.composer.map')}
+        maps={sharedMaps}
+        selectedId={map.id}
+        onChange={setMapId}
+      />
       <View className="px-gutter pt-3">
         {map.memberCount > 1 ? (
           <Button

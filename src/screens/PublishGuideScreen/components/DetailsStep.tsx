@@ -7,10 +7,9 @@ import {View} from 'react-native';
 
 import {MAX_INTRODUCTION_LENGTH} from '@/api/limits';
 import type {PlaceMap} from '@/api/types';
-import {CheckMark} from '@/components/CheckMark';
+import {CheckRow} from '@/components/CheckRow';
 import {FormTextField} from '@/components/FormTextField';
 import {IconTile} from '@/components/IconTile';
-import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {useAccount} from '@/hooks/useSession';
@@ -63,17 +62,16 @@ export function DetailsStep({map, selection, control}: Props) {
         {AUDIENCES.map(({name, icon, isListed}) => {
           const isChecked = isListed === field.value;
           return (
-            <ListRow
+            <CheckRow
               key={name}
               role="radio"
-              aria-checked={isChecked}
+              isChecked={isChecked}
               leading={
                 <IconTile icon={icon} tone={isChecked ? 'brand' : 'default'} />
               }
               title={t(`guides.publish.details.${name}`)}
               subtitle={t(`guides.publish.details.${name}Description`)}
               subtitleLineCount={4}
-              trailing={<CheckMark shape="radio" isChecked={isChecked} />}
               onPress={() => field.onChange(isListed)}
             />
           );

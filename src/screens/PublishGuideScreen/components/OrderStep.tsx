@@ -14,7 +14,7 @@ import {NumberTile} from '@/components/guide/NumberTile';
 import {ListRow} from '@/components/ListRow';
 import {SheetHeading} from '@/modals/SheetHeading';
 import {useShowMenu} from '@/modals/useShowMenu';
-import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
+import {formatShortAddress, getSquareAt} from '@/square';
 
 import type {GuideSelection} from '../useGuideSelection';
 
@@ -94,10 +94,7 @@ export function OrderStep({selection, color, onChoosePlaces}: Props) {
           })}
           leading={<NumberTile position={index + 1} color={color} />}
           title={place.name}
-          subtitle={
-            place.street ||
-            formatShortAddress(getSquareAddress(getSquareAt(place)))
-          }
+          subtitle={place.street || formatShortAddress(getSquareAt(place))}
           actions={canMove && <DragHandle />}
           onPress={canMove ? () => showMoveMenu(place, index) : undefined}
           className="bg-surface"

@@ -1,32 +1,31 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import type {Place} from '@/api/types';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {SearchField} from '@/components/SearchField';
 import {SectionHeading} from '@/components/SectionHeading';
+import {useTextFilter} from '@/hooks/useTextFilter';
 import {SheetHeading} from '@/modals/SheetHeading';
-import {createTextIndex, searchTextIndex} from '@/search';
 
 import type {GuideSelection} from '../useGuideSelection';
 import {PlaceCheckRow} from './PlaceCheckRow';
 
 const MIN_SEARCHABLE_COUNT = 12;
 
+function getSearchFields(place: Place): string[] {
+  return [place.name, place.note];
+}
+
 export function PlacesStep({selection}: {selection: GuideSelection}) {
   const {places, selectedPlaces, isSelected, setSelected} = selection;
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isSearching = searchText.trim() !== '';
-  const textIndex = useMemo(
-    () => createTextIndex(places, place => [place.name, place.note]),
-    [places],
-  );
-  const matches = isSearching
-    ? searchTextIndex(textIndex, searchText, places.length)
-    : places;
+  const matches = useTextFilter(places, getSearchFields, searchText);
   const areAllSelected = matches.every(isSelected);
   const bulkAction = areAllSelected ? 'deselect' : 'select';
   const bulkScope = isSearching ? 'matches' : 'all';

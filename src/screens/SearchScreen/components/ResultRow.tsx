@@ -25,7 +25,6 @@ import {
 } from '@/square';
 import type {LatLon} from '@/types/geo';
 
-import {getResultIcon} from './resultIcons';
 import type {
   FacilityItem,
   GazetteerItem,
@@ -34,6 +33,7 @@ import type {
   SearchItem,
   SquareItem,
 } from '../searchItems';
+import {getResultIcon} from './resultIcons';
 
 interface Props {
   item: SearchItem;
@@ -106,7 +106,7 @@ function PlaceRow({item: {place, square}, ...props}: RowProps<PlaceItem>) {
     return null;
   }
   const details = [
-    joinDetails(formatShortAddress(getSquareAddress(square)), map.title),
+    joinDetails(formatShortAddress(square), map.title),
     joinDetails(place.street, place.note),
   ];
   return (

@@ -11,15 +11,15 @@ import {IconButton} from '@/components/IconButton';
 import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {SectionHeading} from '@/components/SectionHeading';
-import {formatShortAddress, getSquareAddress} from '@/square';
+import {formatShortAddress} from '@/square';
 import {GUTTER} from '@/theme/tokens';
 import type {LatLon} from '@/types/geo';
 
-import {ResultRow} from './ResultRow';
-import {SearchTips} from './SearchTips';
 import type {SearchItem} from '../searchItems';
 import type {DeviceItems} from '../useDeviceItems';
 import {useRecentSearches} from '../useRecentSearches';
+import {ResultRow} from './ResultRow';
+import {SearchTips} from './SearchTips';
 
 interface Props {
   deviceItems: DeviceItems;
@@ -40,7 +40,7 @@ export function StartView({
   const {items, removeItem, clearItems} = useRecentSearches(deviceItems);
 
   function renderRecentItem(item: SearchItem) {
-    const name = item.name ?? formatShortAddress(getSquareAddress(item.square));
+    const name = item.name ?? formatShortAddress(item.square);
     return (
       <ResultRow
         key={item.id}

@@ -6,7 +6,7 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {useOpenInMaps} from '@/components/useOpenInMaps';
-import {formatShortAddress, getSquareAddress, getSquareCenter} from '@/square';
+import {formatShortAddress, getSquareCenter} from '@/square';
 
 import type {Destination} from '../types';
 import type {WalkProblem} from '../useWalkPlan';
@@ -20,7 +20,7 @@ interface Props {
 export function MapsAppFallback({problem, destination: {square, name}}: Props) {
   const {t} = useTranslation();
   const openInMaps = useOpenInMaps();
-  const label = name ?? formatShortAddress(getSquareAddress(square));
+  const label = name ?? formatShortAddress(square);
   const message = t(`route.problem.${problem}`);
   return (
     <>

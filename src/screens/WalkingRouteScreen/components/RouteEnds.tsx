@@ -10,8 +10,7 @@ import {Button} from '@/components/Button';
 import {FACILITY_ICONS} from '@/components/event/facilityIcons';
 import {Icon} from '@/components/Icon';
 import {Text, type Tone} from '@/components/Text';
-import {formatShortAddress, getSquareAddress} from '@/square';
-import type {Square} from '@/types/geo';
+import {formatShortAddress} from '@/square';
 
 import type {Destination} from '../types';
 import type {RouteStart} from '../useRouteStart';
@@ -22,10 +21,6 @@ interface Props {
   startHint: string;
   destination: Destination;
   onChangeStart: () => void;
-}
-
-function formatSquare(square: Square): string {
-  return formatShortAddress(getSquareAddress(square));
 }
 
 export function RouteEnds({
@@ -42,7 +37,7 @@ export function RouteEnds({
         icon={start?.isDevicePosition ? LocateFixed : CircleDot}
         iconTone="brand"
         title={t(start?.isDevicePosition ? 'route.deviceStart' : 'route.start')}
-        detail={start ? formatSquare(start.square) : startHint}
+        detail={start ? formatShortAddress(start.square) : startHint}
         action={
           <Button
             variant="plain"
@@ -57,7 +52,7 @@ export function RouteEnds({
       <RouteEndRow
         icon={category ? FACILITY_ICONS[category] : MapPin}
         title={name ?? t('route.destination')}
-        detail={formatSquare(square)}
+        detail={formatShortAddress(square)}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import {Button} from '@/components/Button';
 import {IconTile, SquareTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import type {UnresolvedPlace} from '@/placeFiles';
-import {formatShortAddress, getSquareAddress} from '@/square';
+import {formatShortAddress} from '@/square';
 import type {Square} from '@/types/geo';
 
 interface Props {
@@ -24,7 +24,7 @@ export function UnresolvedRow({place, foundSquare, onFind}: Props) {
       title={name}
       subtitle={
         foundSquare
-          ? formatShortAddress(getSquareAddress(foundSquare))
+          ? formatShortAddress(foundSquare)
           : t(`files.unresolved.${place.reason}`)
       }
       subtitleLineCount={3}

@@ -1,20 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize';
-import {useMemo, useRef, useState, type ReactNode} from 'react';
+import {type ReactNode, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {GuidePlace} from '@/api/types';
 import {getSquareZoom} from '@/basemap';
 import {BottomPanel} from '@/components/BottomPanel';
-import {
-  FLOATING_HEADER_HEIGHT,
-  FloatingHeader,
-} from '@/components/FloatingHeader';
+import {FloatingHeader} from '@/components/FloatingHeader';
 import {IconButton} from '@/components/IconButton';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
+import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {useBackButton} from '@/hooks/useBackButton';
 import {getSquareAt} from '@/square';
 
@@ -39,10 +36,9 @@ export function GuideMap({
   onClose,
 }: Props) {
   const {t} = useTranslation();
-  const insets = useSafeAreaInsets();
   const {bbox, canvasProps} = useGuideMap(guide, selectedPlace?.id);
   const mapRef = useRef<MapCanvasHandle>(null);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const {padding, setPanelHeight} = usePanelPadding();
   const selectedSquare = useMemo(
     () => selectedPlace && getSquareAt(selectedPlace),
     [selectedPlace],
@@ -72,10 +68,7 @@ export function GuideMap({
             : {bbox}
         }
         selectedSquare={selectedSquare}
-        padding={{
-          top: insets.top + FLOATING_HEADER_HEIGHT,
-          bottom: panelHeight,
-        }}
+        padding={padding}
         onFeaturePress={({id}) =>
           selectPlace(guide.places.find(place => place.id === id))
         }

@@ -1,14 +1,12 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {BottomPanel} from '@/components/BottomPanel';
-import {
-  FLOATING_HEADER_HEIGHT,
-  FloatingHeader,
-} from '@/components/FloatingHeader';
+import {FloatingHeader} from '@/components/FloatingHeader';
 import type {MapCanvasHandle, MapCanvasProps} from '@/components/map/types';
+import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {GUTTER} from '@/theme/tokens';
 
 import type {EventMapContent} from '../useEventOverlays';
@@ -42,18 +40,11 @@ export function EditorFrame({
 }: Props) {
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
-  const [panelHeight, setPanelHeight] = useState(0);
+  const {padding, setPanelHeight} = usePanelPadding();
 
   return (
     <View className="flex-1">
-      <DraftMap
-        ref={mapRef}
-        padding={{
-          top: insets.top + FLOATING_HEADER_HEIGHT,
-          bottom: panelHeight,
-        }}
-        {...mapProps}
-      />
+      <DraftMap ref={mapRef} padding={padding} {...mapProps} />
       <FloatingHeader title={title} action={headerAction} />
       <KeyboardStickyView
         offset={{opened: Math.max(insets.bottom - GUTTER, 0)}}

@@ -9,7 +9,7 @@ import {FacilityTile} from '@/components/event/FacilityTile';
 import {Icon} from '@/components/Icon';
 import {ListRow} from '@/components/ListRow';
 import {Text} from '@/components/Text';
-import {formatShortAddress, getSquareAddress, getSquareAt} from '@/square';
+import {formatShortAddress, getSquareAt} from '@/square';
 
 interface Props {
   facility: Facility;
@@ -19,7 +19,7 @@ interface Props {
 
 export function FacilityRow({facility, warningReason, onPress}: Props) {
   const {t} = useTranslation();
-  const address = formatShortAddress(getSquareAddress(getSquareAt(facility)));
+  const address = formatShortAddress(getSquareAt(facility));
   return (
     <ListRow
       leading={<FacilityTile category={facility.category} />}

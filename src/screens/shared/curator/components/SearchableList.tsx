@@ -1,12 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {EmptyState} from '@/components/EmptyState';
 import {SearchField} from '@/components/SearchField';
-import {createTextIndex, searchTextIndex} from '@/search';
+import {useTextFilter} from '@/hooks/useTextFilter';
 
 interface Props<Item> {
   searchLabel: string;
@@ -20,6 +20,10 @@ interface SearchableItem {
   searchTexts: string[];
 }
 
+function getSearchFields(item: SearchableItem): string[] {
+  return item.searchTexts;
+}
+
 export function SearchableList<Item extends SearchableItem>({
   searchLabel,
   items,
@@ -27,12 +31,7 @@ export function SearchableList<Item extends SearchableItem>({
 }: Props<Item>) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
-  const index = useMemo(
-    () =>
-      isSearching ? createTextIndex(items, item => item.searchTexts) : null,
-    [items, isSearching],
-  );
+  const matches = useTextFilter(items, getSearchFields, query);
 
   return (
     <>
@@ -46,7 +45,7 @@ export function SearchableList<Item extends SearchableItem>({
       <FlashList
         // A new query starts at the top of its results.
         key={query}
-        data={index ? searchTextIndex(index, query, items.length) : items}
+        data={matches}
         keyExtractor={item => item.id}
         renderItem={({item}) => renderItem(item)}
         keyboardShouldPersistTaps="handled"
