@@ -1,8 +1,8 @@
-import {DELIVERIES, MEMBER_PLACES} from '../dev/seed/maps';
 import {createCrewMap} from './support/crew';
 import {createEmail, expect, test} from './support/fixtures';
 import {openMapDetail} from './support/maps';
 import type {Phone} from './support/Phone';
+import {DELIVERIES, MEMBER_PLACES} from '../dev/seed/maps';
 
 async function signInWithIssuer(phone: Phone, email: string) {
   phone.page.once('dialog', dialog => dialog.accept(email));

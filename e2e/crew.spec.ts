@@ -1,8 +1,8 @@
-import type {ApiUser, PlaceSeed} from '../dev/seed/ApiUser';
 import {createCrewMap, createInviteLink} from './support/crew';
 import {createEmail, expect, test} from './support/fixtures';
 import {openMapDetail} from './support/maps';
 import type {Phone} from './support/Phone';
+import type {ApiUser, PlaceSeed} from '../dev/seed/ApiUser';
 
 const GOOD_SHADE = {name: 'Good shade', lat: 60.17561, lon: 24.94509};
 const TAXI_CORNER = {name: 'Taxi corner', lat: 60.17338, lon: 24.94962};

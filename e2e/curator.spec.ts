@@ -3,10 +3,10 @@ import {randomUUID} from 'node:crypto';
 
 import {fetchEvents, fetchPackArchive} from '@/api/events';
 
-import type {ApiUser} from '../dev/seed/ApiUser';
-import {FESTIVAL, renderCoverPng} from '../dev/seed/events';
 import {createCurator, openCuratorEvents} from './support/curator';
 import {expect, test} from './support/fixtures';
+import type {ApiUser} from '../dev/seed/ApiUser';
+import {FESTIVAL, renderCoverPng} from '../dev/seed/events';
 
 const STAGE_POSITION = {lat: 60.1741, lon: 24.9458};
 const PATH_START = {lat: 60.17388, lon: 24.9455};

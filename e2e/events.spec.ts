@@ -3,7 +3,6 @@ import {randomUUID} from 'node:crypto';
 import {offsetPosition} from '@/geo';
 import {encodeSquareCode, getSquareAt} from '@/square';
 
-import {FESTIVAL, publishDraft} from '../dev/seed/events';
 import {
   downloadEvent,
   getFestivalFacility,
@@ -13,6 +12,7 @@ import {
 import {expect} from './support/fixtures';
 import type {Phone} from './support/Phone';
 import {SERVER_URL} from './support/stack';
+import {FESTIVAL, publishDraft} from '../dev/seed/events';
 
 const TITLE = `Festival ${randomUUID().slice(0, 6)}`;
 const EVENT = {...FESTIVAL, title: TITLE};

@@ -1,9 +1,9 @@
-import {QUIET_CORNERS} from '../dev/seed/maps';
 import {createCrewMap} from './support/crew';
 import {dragVertically} from './support/drag';
 import {expect, test} from './support/fixtures';
 import {openMapDetail} from './support/maps';
 import type {Phone} from './support/Phone';
+import {QUIET_CORNERS} from '../dev/seed/maps';
 
 // In these tests, the `page` fixture is a browser with no app and no account.
 

@@ -3,10 +3,10 @@ import range from 'lodash/range';
 import {fetchMaps} from '@/api/maps';
 import {offsetPosition} from '@/geo';
 
-import type {ApiUser} from '../dev/seed/ApiUser';
 import {dragVertically} from './support/drag';
 import {expect, test} from './support/fixtures';
 import {openMapDetail, openMapList} from './support/maps';
+import type {ApiUser} from '../dev/seed/ApiUser';
 
 const YARD = {lat: 60.17168, lon: 24.94566};
 const POND = {lat: 60.17398, lon: 24.94391};

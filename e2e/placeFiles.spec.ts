@@ -3,9 +3,9 @@ import {readFile} from 'node:fs/promises';
 import type {Place} from '@/api/types';
 import {buildStallsCsv} from '@test/support/placeFiles';
 
-import {DELIVERIES} from '../dev/seed/maps';
 import {expect, test} from './support/fixtures';
 import {openMapList} from './support/maps';
+import {DELIVERIES} from '../dev/seed/maps';
 
 function getContents(places: Place[]): string[][] {
   return places

@@ -3,9 +3,9 @@ import type {Map as MapLibreMap} from 'maplibre-gl';
 
 import type {LatLon} from '@/types/geo';
 
+import {APP_URL, MAIL_URL} from './stack';
 import {fetchSignInCode} from '../../dev/mail/fetchSignInCode';
 import type {DevSwitches} from '../../dev/standIns/devSwitches';
-import {APP_URL, MAIL_URL} from './stack';
 
 type MapElement = HTMLElement & {map: MapLibreMap};
 

@@ -2,9 +2,9 @@ import {createInvite} from '@/api/invites';
 import type {PlaceMap} from '@/api/types';
 import {buildWebLink} from '@/links';
 
+import {SERVER_URL} from './stack';
 import type {ApiUser} from '../../dev/seed/ApiUser';
 import {FESTIVAL_CREW} from '../../dev/seed/maps';
-import {SERVER_URL} from './stack';
 
 export async function createInviteLink(
   owner: ApiUser,

@@ -1,11 +1,11 @@
 import {deleteEvent, withdrawEvent} from '@/api/curator';
 
-import {ApiUser} from '../../dev/seed/ApiUser';
-import {grantCuratorRole} from '../../dev/seed/events';
-import {createBackendConfig} from '../../dev/start/backendConfig';
 import {createEmail} from './fixtures';
 import type {Phone} from './Phone';
 import {E2E_PORT_OFFSET, E2E_PORTS} from './stack';
+import {ApiUser} from '../../dev/seed/ApiUser';
+import {grantCuratorRole} from '../../dev/seed/events';
+import {createBackendConfig} from '../../dev/start/backendConfig';
 
 /** A new account that has the curator role. */
 export async function createCurator(): Promise<ApiUser> {

@@ -6,9 +6,9 @@ import {
   MAX_PLACE_NOTE_LENGTH,
 } from '@/api/limits';
 
-import type {MapSeed} from '../../dev/seed/ApiUser';
 import {expect, test} from './fixtures';
 import type {Phone} from './Phone';
+import type {MapSeed} from '../../dev/seed/ApiUser';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const FILLER = ' beside the weatherworn harbourmaster’s workshop';

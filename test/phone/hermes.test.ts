@@ -1,5 +1,5 @@
-import {runOnHermes} from '../../bench/harness';
 import runSamples, {SAMPLES} from './engineSamples';
+import {runOnHermes} from '../../bench/harness';
 
 const COMPILE_TIMEOUT_MS = 180_000;
 

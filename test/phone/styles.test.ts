@@ -4,8 +4,8 @@ import postcss from 'postcss';
 import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn';
 import tailwind from 'tailwindcss';
 
-import tailwindConfig from '../../tailwind.config';
 import {listClassNames} from './listClassNames';
+import tailwindConfig from '../../tailwind.config';
 
 const classNames = listClassNames('src');
 

@@ -1,9 +1,9 @@
 import type {Credentials} from '@/api/types';
 import {type Session, SessionManager, type SyncNotice} from '@/sync';
 
+import {connectThroughNetwork, type Transport} from './transport';
 import {FakeNetwork} from '../fakes/FakeNetwork';
 import {createFakeSecureStorage, createFakeStorage} from '../fakes/fakeStorage';
-import {connectThroughNetwork, type Transport} from './transport';
 
 const runningManagers = new Set<SessionManager>();
 

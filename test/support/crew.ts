@@ -3,8 +3,8 @@ import range from 'lodash/range';
 import type {Account} from '@/api/types';
 
 import {renderApp} from '../renderApp';
-import {InMemoryServer} from '../server/InMemoryServer';
 import {openMapDetail} from './maps';
+import {InMemoryServer} from '../server/InMemoryServer';
 
 export type Crew = ReturnType<typeof createCrew>;
 

@@ -1,8 +1,8 @@
 import {createFakeServices} from '../fakes/createFakeServices';
 import {renderApp} from '../renderApp';
+import {installPack, type PackSeed} from './packs';
 import {InMemoryServer} from '../server/InMemoryServer';
 import {EventCatalog} from '../server/routes/events';
-import {installPack, type PackSeed} from './packs';
 
 /** Renders the app signed in, with each of `installed` published and on the device. */
 export async function renderWithEvents(installed: PackSeed[] = []) {
