@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 
-import {fillField, press, renderApp} from '@test/renderApp';
+import {fillField, press, pressUndo, renderApp} from '@test/renderApp';
 import {openMapDetail, seedTwoMaps} from '@test/support/maps';
 
 /** Deliveries is shared: two places are the user's own, and one is Mika's. */
