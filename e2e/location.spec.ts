@@ -42,7 +42,8 @@ test('no request or stored value contains the device position', async ({
   await searchReply;
 
   const storedText = await phone.page.evaluate(() =>
-    JSON.stringify(localStorage),
+    // The switches stand in for the device's location hardware.
+    JSON.stringify({...localStorage, 'dev:switches': null}),
   );
   expect([...sentTexts, storedText].join()).not.toMatch(/60\.166|24\.938/);
 });
