@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Tent from 'lucide-react-native/icons/tent';
 import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
@@ -32,10 +32,9 @@ export function CuratorEventsScreen({
           onPress={() => navigation.navigate('CuratorEventForm', {})}
         />
       }>
-      <FlashList
+      <FlatList
         data={query.data ?? []}
         keyExtractor={event => event.id}
-        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item: event}) => (
           <CuratorEventCard
             event={event}

@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import unionBy from 'lodash/unionBy';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
 
 import {getErrorCode} from '@/api/ApiError';
 import {EmptyState} from '@/components/EmptyState';
@@ -66,11 +66,10 @@ export function EventsScreen() {
   }));
   return (
     <ScreenFrame isScrollable={false}>
-      <FlashList
+      <FlatList
         data={cards}
         keyExtractor={card => card.event.id}
         renderItem={({item}) => <EventCard {...item} />}
-        maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={
           <>
             {title}

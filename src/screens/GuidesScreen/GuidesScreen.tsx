@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {useDebounce} from 'use-debounce';
 
 import {countCharacters, MAX_SEARCH_TEXT_LENGTH} from '@/api/limits';
@@ -66,12 +65,11 @@ export function GuidesScreen({navigation, route}: ScreenProps<'Guides'>) {
 
   return (
     <ScreenFrame isScrollable={false}>
-      <FlashList
+      <FlatList
         data={guides}
         keyExtractor={guide => guide.slug}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{disabled: true}}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <>

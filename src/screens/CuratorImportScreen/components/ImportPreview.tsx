@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 
 import type {CuratorEvent} from '@/api/curator';
 import {CheckRow} from '@/components/CheckRow';
@@ -100,9 +99,10 @@ export function ImportPreview({event, currentContents, fileName, plan}: Props) {
 
   return (
     <MapHeaderFrame content={{event, facilities, paths: mapPaths}}>
-      <FlashList
+      <FlatList
         data={[...unresolvedRows, ...rows]}
-        maintainVisibleContentPosition={{disabled: true}}
+        windowSize={5}
+        keyExtractor={(_, index) => String(index)}
         ListHeaderComponent={header}
         renderItem={({item}) =>
           'id' in item ? (

@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollViewProps} from 'react-native';
+import {FlatList, type ScrollViewProps} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
 import type {MapColour} from '@/api/types';
@@ -89,13 +88,12 @@ export function PreviewList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
+      windowSize={5}
       renderItem={renderItem}
-      getItemType={item => item.type}
       ListHeaderComponent={header}
       renderScrollComponent={FormScrollView}
-      maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
     />
   );

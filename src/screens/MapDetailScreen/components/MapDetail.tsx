@@ -1,8 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {Place, PlaceMap} from '@/api/types';
@@ -22,8 +21,6 @@ import {useListedPlaces} from '../useListedPlaces';
 import {usePlaceSelection} from '../usePlaceSelection';
 
 const OPAQUE_HEADER_SCROLL_OFFSET = 72;
-// FlashList otherwise scrolls after the first visible row when the order changes.
-const NO_SCROLL_ANCHORING = {disabled: true};
 
 interface Props {
   map: PlaceMap;
@@ -34,7 +31,7 @@ export function MapDetail({map, onMenuPress}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const listRef = useRef<FlashListRef<Place>>(null);
+  const listRef = useRef<FlatList<Place>>(null);
   const overviewHeightRef = useRef(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const [query, setQuery] = useState<string | null>(null);
@@ -46,7 +43,7 @@ export function MapDetail({map, onMenuPress}: Props) {
 
   function changeQuery(nextQuery: string | null) {
     setQuery(nextQuery);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
   }
 
   function startSelection() {
@@ -102,9 +99,10 @@ export function MapDetail({map, onMenuPress}: Props) {
           )}
         </View>
       )}
-      <FlashList
+      <FlatList
         ref={listRef}
         data={listedPlaces}
+        windowSize={5}
         keyExtractor={place => place.id}
         renderItem={({item}) => (
           <PlaceRow
@@ -120,7 +118,6 @@ export function MapDetail({map, onMenuPress}: Props) {
           <NoPlacesState map={map} isSearching={isSearching} />
         }
         contentContainerStyle={{paddingBottom: insets.bottom + GUTTER}}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onScroll={({nativeEvent}) =>

@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 
 import type {Place} from '@/api/types';
 import {Button} from '@/components/Button';
@@ -64,11 +63,11 @@ export function PlacesStep({selection}: {selection: GuideSelection}) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={matches}
+      windowSize={5}
       keyExtractor={place => place.id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Notice

@@ -1,9 +1,8 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {FlatList, Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {match} from 'ts-pattern';
 
@@ -61,7 +60,7 @@ export function ResultList({text, results, mapCenter, onOpen}: Props) {
   const {sections, streetLookup, problem, isLoading} = results;
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<Row>>(null);
+  const listRef = useRef<FlatList<Row>>(null);
   const [expandedIds, setExpandedIds] = useState(ALWAYS_EXPANDED_IDS);
   const isEmpty =
     !isLoading && !problem && sections.every(({items}) => items.length === 0);
@@ -73,7 +72,7 @@ export function ResultList({text, results, mapCenter, onOpen}: Props) {
 
   useEffect(() => {
     setExpandedIds(ALWAYS_EXPANDED_IDS);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [text]);
 
   function renderRow(row: Row) {
@@ -109,13 +108,12 @@ export function ResultList({text, results, mapCenter, onOpen}: Props) {
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={rows}
+      windowSize={5}
       renderItem={({item}) => renderRow(item)}
       keyExtractor={row => row.key}
-      getItemType={row => row.type}
-      maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{paddingBottom: insets.bottom + GUTTER}}

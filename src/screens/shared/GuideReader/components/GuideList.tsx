@@ -22,6 +22,9 @@ interface Props {
 export function GuideList({guide, selectedPlace, onOpenMap}: Props) {
   return (
     <FlashList
+      // Unlike FlatList, it can start at a row of unknown height. It throws when
+      // its data shrinks (Shopify/flash-list#2291), so a new count remounts it.
+      key={guide.places.length}
       data={guide.places}
       keyExtractor={place => place.id}
       initialScrollIndex={selectedPlace && guide.places.indexOf(selectedPlace)}

@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 
 import {EmptyState} from '@/components/EmptyState';
 import {SearchField} from '@/components/SearchField';
@@ -42,10 +41,11 @@ export function SearchableList<Item extends SearchableItem>({
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <FlatList
         // A new query starts at the top of its results.
         key={query}
         data={matches}
+        windowSize={5}
         keyExtractor={item => item.id}
         renderItem={({item}) => renderItem(item)}
         keyboardShouldPersistTaps="handled"
