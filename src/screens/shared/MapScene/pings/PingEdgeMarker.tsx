@@ -12,6 +12,8 @@ const MARKER_SIZE = 36;
 const EDGE_MARGIN_X = 24;
 // Keeps the marker above the attribution.
 const EDGE_MARGIN_Y = 48;
+/** The bottom right corner that MapControls covers, plus half a marker. */
+const CONTROLS_SIZE = {width: 132, height: 218};
 
 interface Props {
   square: Square;
@@ -36,11 +38,16 @@ export function PingEdgeMarker({square, onPress}: Props) {
     );
     const isInView =
       Math.abs(offsetX) < center.x && Math.abs(offsetY) < halfHeight;
+    const x = center.x + offsetX * edgeFraction;
+    const y = center.y + offsetY * edgeFraction;
+    const isBesideControls =
+      y > size.height - padding.bottom - CONTROLS_SIZE.height;
+    const maxX = size.width - (isBesideControls ? CONTROLS_SIZE.width : 0);
     return {
       display: isInView ? 'none' : 'flex',
       transform: [
-        {translateX: center.x + offsetX * edgeFraction - MARKER_SIZE / 2},
-        {translateY: center.y + offsetY * edgeFraction - MARKER_SIZE / 2},
+        {translateX: Math.min(x, maxX) - MARKER_SIZE / 2},
+        {translateY: y - MARKER_SIZE / 2},
         {rotate: `${Math.atan2(offsetY, offsetX)}rad`},
       ],
     };
