@@ -1,6 +1,5 @@
-// Hermes has no crypto.getRandomValues, and React Native's URL is partial.
+// Hermes has no crypto.getRandomValues.
 import 'react-native-get-random-values';
-import 'react-native-url-polyfill/auto';
 
 import './global.css';
 

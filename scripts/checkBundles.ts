@@ -14,6 +14,8 @@ const FORBIDDEN_SOURCE_PATTERNS = [
   /^(bench|dev|e2e|test)\//,
   /^src\/.*\.test\.tsx?$/,
   /^node_modules\/(maplibre-gl|react-dom|react-native-web)\//,
+  // Second copies of these packages; see metro.config.js.
+  /^node_modules\/(react-hook-form|valibot)\/.*\.cjs/,
 ];
 
 function buildBundle(platform: string, bundlePath: string): void {
