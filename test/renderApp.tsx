@@ -11,6 +11,8 @@ import {
 import type {InMemoryServer} from './server/InMemoryServer';
 import {connectThroughNetwork} from './server/transport';
 
+const MINUTE_MS = 60_000;
+
 interface Options {
   server: InMemoryServer;
   /** Starts signed in as this account, with its maps already on the device. */
@@ -50,6 +52,12 @@ export async function renderApp({
 /** Advances the fake clock, and lets requests and renders finish. */
 export async function advanceTime(durationMs = 50): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Jumps the clock and runs only the last minute's timers, because a ping's pulse animates every frame. */
+export async function skipMinutes(minutes: number): Promise<void> {
+  jest.setSystemTime(Date.now() + (minutes - 1) * MINUTE_MS);
+  await advanceTime(MINUTE_MS);
 }
 
 export async function press(name: string | RegExp, role = 'button') {

@@ -45,7 +45,7 @@ export function createClient(token?: string): ApiClient {
 
 export const generateEmail = () => `${randomUUID()}@example.com`;
 
-export type SignedInUser = Credentials & {client: ApiClient};
+type SignedInUser = Credentials & {client: ApiClient};
 
 export async function signIn(email = generateEmail()): Promise<SignedInUser> {
   await requestSignInCode(createClient(), {email});

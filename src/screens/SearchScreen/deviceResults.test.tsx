@@ -4,7 +4,7 @@ import {decodeSquareCode, getSquareAt} from '@/square';
 import {buildPosition} from '@test/factories';
 import {createFakeServices} from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {advanceTime, press} from '@test/renderApp';
+import {press, skipMinutes} from '@test/renderApp';
 import {getSitePosition, installPack} from '@test/support/packs';
 import {
   getHeadings,
@@ -134,7 +134,7 @@ describe('pings', () => {
     await renderSearch(addCrewPing);
     await searchText('flag');
 
-    await advanceTime(16 * 60_000);
+    await skipMinutes(16);
 
     expect(getHeadings()).toEqual(['Nothing found']);
   });

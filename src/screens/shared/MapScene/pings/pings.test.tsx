@@ -8,10 +8,8 @@ import {
   type FakeServices,
 } from '@test/fakes/createFakeServices';
 import {fakeMap} from '@test/fakes/FakeMapView';
-import {advanceTime, press, renderApp} from '@test/renderApp';
+import {advanceTime, press, renderApp, skipMinutes} from '@test/renderApp';
 import {InMemoryServer} from '@test/server/InMemoryServer';
-
-const MINUTE_MS = 60_000;
 
 let server: InMemoryServer;
 let services: FakeServices;
@@ -51,7 +49,7 @@ async function receivePing(sender = mika, message = 'By the big oak') {
 test('labels the square with the sender and the time left', async () => {
   await receivePing();
 
-  await advanceTime(3 * MINUTE_MS);
+  await skipMinutes(3);
 
   expect(fakeMap.getFeatures('ping-labels')).toMatchObject([
     {label: 'Mika · 12 min'},
@@ -68,7 +66,7 @@ test('hides an expired ping without a connection', async () => {
   await receivePing();
   server.setReachable(false);
 
-  await advanceTime(16 * MINUTE_MS);
+  await skipMinutes(16);
 
   expect(screen.queryByText('By the big oak')).toBeNull();
 });
