@@ -1,5 +1,5 @@
 import {useAtomValue} from 'jotai';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
@@ -10,6 +10,8 @@ import {useBackButton} from '@/hooks/useBackButton';
 import {GUTTER, MOTION_DURATION_MS} from '@/theme/tokens';
 
 import {SlidingPanel} from './SlidingPanel';
+import {useConfirmDiscard} from './useConfirmDiscard';
+import {UnsavedInputContext} from './useSheetDiscardGuard';
 
 const SCRIM_ENTERING = FadeIn.duration(MOTION_DURATION_MS);
 const SCRIM_EXITING = FadeOut.duration(MOTION_DURATION_MS);
@@ -47,7 +49,16 @@ function SheetLayer({
   isCovered: boolean;
 }) {
   const insets = useSafeAreaInsets();
-  useBackButton(sheet.dismiss);
+  const confirmDiscard = useConfirmDiscard();
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+
+  async function requestDismiss() {
+    if (!hasUnsavedInput || (await confirmDiscard())) {
+      sheet.dismiss();
+    }
+  }
+
+  useBackButton(requestDismiss);
   return (
     <View
       // A flattened view receives no accessibility action.
@@ -56,7 +67,7 @@ function SheetLayer({
       aria-modal={!isCovered}
       aria-hidden={isCovered}
       aria-label={sheet.label}
-      onAccessibilityEscape={sheet.dismiss}
+      onAccessibilityEscape={requestDismiss}
       style={StyleSheet.absoluteFill}>
       <Animated.View
         entering={SCRIM_ENTERING}
@@ -65,7 +76,7 @@ function SheetLayer({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={sheet.dismiss}
+          onPress={requestDismiss}
           className="flex-1 bg-scrim"
         />
       </Animated.View>
@@ -74,7 +85,13 @@ function SheetLayer({
         keyboardVerticalOffset={Math.min(GUTTER - insets.bottom, 0)}
         pointerEvents="box-none"
         style={[styles.panelArea, {paddingTop: insets.top + GUTTER}]}>
-        <SlidingPanel onDismiss={sheet.dismiss}>{sheet.content}</SlidingPanel>
+        <SlidingPanel
+          isDismissCancelable={hasUnsavedInput}
+          onDismiss={requestDismiss}>
+          <UnsavedInputContext value={setHasUnsavedInput}>
+            {sheet.content}
+          </UnsavedInputContext>
+        </SlidingPanel>
       </KeyboardAvoidingView>
     </View>
   );

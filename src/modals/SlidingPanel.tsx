@@ -29,11 +29,18 @@ const EXITING = SlideOutDown.duration(MOTION_DURATION_MS);
 interface Props {
   children: ReactNode;
   onDismiss: () => void;
+  /** `onDismiss` may leave the panel open, so it slides back after a drag. */
+  isDismissCancelable?: boolean;
   onHeightChange?: (height: number) => void;
 }
 
 /** A sheet's panel: it slides in, scrolls if too tall, and drags down to close. */
-export function SlidingPanel({children, onDismiss, onHeightChange}: Props) {
+export function SlidingPanel({
+  children,
+  onDismiss,
+  isDismissCancelable = false,
+  onHeightChange,
+}: Props) {
   const {t} = useTranslation();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
@@ -47,12 +54,13 @@ export function SlidingPanel({children, onDismiss, onHeightChange}: Props) {
     },
     onDeactivate: event => {
       'worklet';
-      if (
+      const shouldDismiss =
         event.translationY > DISMISS_DISTANCE ||
-        event.velocityY > DISMISS_VELOCITY
-      ) {
+        event.velocityY > DISMISS_VELOCITY;
+      if (shouldDismiss) {
         scheduleOnRN(onDismiss);
-      } else {
+      }
+      if (!shouldDismiss || isDismissCancelable) {
         dragOffset.set(withTiming(0, {duration: MOTION_DURATION_MS}));
       }
     },

@@ -17,6 +17,7 @@ import {useTextSchema} from '@/hooks/useTextSchema';
 
 import {SheetHeading} from '../SheetHeading';
 import {useOnlineAction} from '../useOnlineAction';
+import {useSheetDiscardGuard} from '../useSheetDiscardGuard';
 import {useShowSheet} from '../useShowSheet';
 
 const REASONS: ReportReason[] = ['privacy', 'offensive', 'spam', 'other'];
@@ -48,10 +49,11 @@ function ReportForm({shareSlug, onSent}: Props) {
     reason: v.picklist(REASONS),
     details: useTextSchema(MAX_REPORT_DETAILS_LENGTH),
   });
-  const {control, handleSubmit} = useForm<Report>({
+  const {control, formState, handleSubmit} = useForm<Report>({
     resolver: valibotResolver(schema),
     defaultValues: {details: ''},
   });
+  useSheetDiscardGuard(Boolean(formState.dirtyFields.details));
   const {field, fieldState} = useController({control, name: 'reason'});
   const sendReport = useOnlineAction(
     (client, report: Report) => reportGuide(client, shareSlug, report),

@@ -7,6 +7,7 @@ import {useSession} from '@/hooks/useSession';
 import type {MapDraft} from '@/sync';
 
 import {useRunEditOnce} from '../useRunEdit';
+import {useSheetDiscardGuard} from '../useSheetDiscardGuard';
 import {MapFields} from './MapFields';
 import {useMapForm} from './useMapForm';
 
@@ -21,7 +22,8 @@ export function NewMapForm({initialDraft, onCreated, onBack}: Props) {
   const {t} = useTranslation();
   const {maps} = useSession();
   const runEditOnce = useRunEditOnce();
-  const {control, handleSubmit} = useMapForm(initialDraft);
+  const {control, formState, handleSubmit} = useMapForm(initialDraft);
+  useSheetDiscardGuard(Boolean(formState.dirtyFields.title));
 
   return (
     <View className="gap-4 px-gutter pt-1">

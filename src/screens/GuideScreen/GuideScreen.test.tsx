@@ -211,6 +211,37 @@ describe('a report', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a reason.');
   });
+
+  test('keeps its details when the user cancels closing it', async () => {
+    await openGuide();
+    await press('Report guide');
+    await fillField('Details', 'Number 1 is my garden.');
+
+    await press('Close');
+    await press('Keep editing');
+
+    expect(screen.getByDisplayValue('Number 1 is my garden.')).toBeVisible();
+  });
+
+  test('closes when the user discards its details', async () => {
+    await openGuide();
+    await press('Report guide');
+    await fillField('Details', 'Number 1 is my garden.');
+
+    await press('Close');
+    await press('Discard');
+
+    expect(screen.queryByText('Send report')).toBeNull();
+  });
+
+  test('without details closes at once', async () => {
+    await openGuide();
+    await press('Report guide');
+
+    await press('Close');
+
+    expect(screen.getByRole('button', {name: 'Save a copy'})).toBeVisible();
+  });
 });
 
 describe('a link', () => {
