@@ -36,4 +36,5 @@ SECURE_SSL_REDIRECT = False
 if REDIS_URL == IN_PROCESS_URL:
     CACHES["shared"] = CACHES["default"]
     CHANNEL_LAYERS["default"] = {"BACKEND": "channels.layers.InMemoryChannelLayer"}
+    CELERY_BROKER_URL = "memory://localhost"
     CELERY_TASK_ALWAYS_EAGER = True
