@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import orderBy from 'lodash/orderBy';
 import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 
@@ -9,8 +10,6 @@ import type {Square} from '@/types/geo';
 import {useLocalStore} from './useLocalStore';
 import {useSession} from './useSession';
 
-const MINUTE_MS = 60_000;
-
 export interface ActivePing extends Ping {
   square: Square;
   minutesLeft: number;
@@ -20,15 +19,17 @@ function getActivePings(pings: Ping[], nowMs: number): ActivePing[] {
   return orderBy(pings, 'sentAt', 'desc').flatMap(ping => {
     // The server checks only the shape of a code, so it may name no square.
     const square = decodeSquareCode(ping.squareCode);
-    const timeLeftMs = Date.parse(ping.expiresAt) - nowMs;
+    const minutes = dayjs(ping.expiresAt).diff(nowMs, 'minute', true);
     return square && isPingActive(ping, nowMs)
-      ? {...ping, square, minutesLeft: Math.ceil(timeLeftMs / MINUTE_MS)}
+      ? {...ping, square, minutesLeft: Math.ceil(minutes)}
       : [];
   });
 }
 
 function getNextMinuteChangeMs(ping: ActivePing): number {
-  return Date.parse(ping.expiresAt) - (ping.minutesLeft - 1) * MINUTE_MS;
+  return dayjs(ping.expiresAt)
+    .subtract(ping.minutesLeft - 1, 'minute')
+    .valueOf();
 }
 
 /** The unexpired pings of every map, newest first, by this device's clock. */

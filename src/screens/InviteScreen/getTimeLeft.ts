@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import dayjs from 'dayjs';
 
 interface TimeLeft {
   unit: 'day' | 'hour' | 'minute';
@@ -7,7 +7,7 @@ interface TimeLeft {
 
 /** Rounds to the nearest count of the largest unit that fits, so a new invite has 7 days. */
 export function getTimeLeft(expiresAt: string, nowMs: number): TimeLeft {
-  const expiry = moment(expiresAt);
+  const expiry = dayjs(expiresAt);
   const unit =
     (['day', 'hour'] as const).find(name => expiry.diff(nowMs, name) >= 1) ??
     'minute';
