@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 
+import {useIsNarrowWindow} from '@/hooks/useIsNarrowWindow';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 import {Icon} from './Icon';
@@ -16,17 +17,18 @@ interface Props {
 /** One of a row of equally wide actions. */
 export function ActionTile({icon, label, onPress, isPrimary = false}: Props) {
   const tone = isPrimary ? 'onBrand' : 'brand';
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       className={mergeClassNames(
-        'min-h-[68px] flex-1 items-center justify-center gap-1 rounded-control px-0.5 py-2',
+        'flex-1 items-center gap-1 rounded-control px-0.5 pb-2.5 pt-3',
         isPrimary ? 'bg-brand' : 'bg-brand-tint',
       )}>
       <Icon icon={icon} tone={tone} size={22} />
       <Text
-        variant="label"
+        variant={isNarrow ? 'captionStrong' : 'label'}
         tone={tone}
         maxFontSizeMultiplier={1.5}
         className="text-center">

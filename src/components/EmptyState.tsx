@@ -24,7 +24,9 @@ export function EmptyState({icon, title, message, action, children}: Props) {
       <Text tone="muted" className="text-center">
         {message}
       </Text>
-      {action && <Button size="pill" className="mt-3 px-6" {...action} />}
+      {action && (
+        <Button size="pill" className="mt-3 min-w-36 px-6" {...action} />
+      )}
       {children}
     </View>
   );

@@ -10,9 +10,11 @@ import {FILL_STYLE} from '@/theme/styles';
 import {GUTTER} from '@/theme/tokens';
 
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {SurfaceFade} from './SurfaceFade';
 
 // Keeps the error line under a focused field above the footer.
 const FOCUSED_FIELD_MARGIN = 56;
+const FADE_HEIGHT = 14;
 
 interface Props extends ScreenHeaderProps {
   children: ReactNode;
@@ -37,17 +39,20 @@ export function ScreenFrame({
       className="flex-1 bg-surface"
       style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
       <ScreenHeader {...headerProps} />
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          style={FILL_STYLE}
-          contentContainerStyle={styles.scrollContent}
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-          keyboardShouldPersistTaps="handled">
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
+      <View className="flex-1">
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            style={FILL_STYLE}
+            contentContainerStyle={styles.scrollContent}
+            bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+            keyboardShouldPersistTaps="handled">
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+        <SurfaceFade height={FADE_HEIGHT} />
+      </View>
       {footer ? (
         <KeyboardStickyView offset={{opened: insets.bottom}}>
           <View

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 
+import {FittedHeading} from './FittedHeading';
 import {Text} from './Text';
 
 interface Props {
@@ -11,9 +12,7 @@ interface Props {
 export function ScreenTitle({title, subtitle}: Props) {
   return (
     <View className="gap-1 px-gutter pb-3">
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <FittedHeading variant="title" text={title} />
       {subtitle !== undefined && <Text tone="muted">{subtitle}</Text>}
     </View>
   );

@@ -80,7 +80,7 @@
   border-radius: 6px;
   background: color-mix(in srgb, var(--color-surface) 88%, transparent);
   color: var(--color-text-muted);
-  font-size: 11px;
+  font-size: clamp(10px, 3vw, 11px);
 
   a:hover {
     text-decoration: underline;

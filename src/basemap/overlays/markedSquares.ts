@@ -1,4 +1,5 @@
 import type {GeoJsonProperties} from 'geojson';
+import uniqBy from 'lodash/uniqBy';
 
 import {getSquareBounds, getSquareCenter} from '@/square';
 import {type ColorScheme, ON_MAP_COLOR, THEME_COLORS} from '@/theme/tokens';
@@ -84,7 +85,8 @@ function buildPingLabelsOverlay(
   pings: PingMarker[],
   scheme: ColorScheme,
 ): MapOverlay {
-  const features = pings
+  // Labels on one square would overlap, so only its first ping gets one.
+  const features = uniqBy(pings, ({square}) => `${square.row}/${square.column}`)
     .filter(ping => ping.label)
     .map(({id, square, label}) => createTopEdgeFeature(square, {id, label}));
   return {

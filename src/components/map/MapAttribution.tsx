@@ -1,7 +1,8 @@
-import {Linking, Pressable, useWindowDimensions, View} from 'react-native';
+import {Linking, Pressable, View} from 'react-native';
 
 import type {Attribution} from '@/basemap';
 import {Text} from '@/components/Text';
+import {useIsNarrowWindow} from '@/hooks/useIsNarrowWindow';
 import {useTheme} from '@/hooks/useTheme';
 import type {Padding} from '@/types/mapView';
 
@@ -9,7 +10,6 @@ import type {Padding} from '@/types/mapView';
 export const ATTRIBUTION_HEIGHT = 40;
 
 const BACKGROUND_ALPHA_HEX = 'E0';
-const NARROW_WINDOW_WIDTH = 360;
 
 interface Props {
   attribution: Attribution[];
@@ -21,7 +21,7 @@ export function MapAttribution({
   padding: {left, right, bottom},
 }: Props) {
   const {colors} = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View
       pointerEvents="box-none"
@@ -45,7 +45,8 @@ export function MapAttribution({
                   ? 'text-[10px] leading-[18px]'
                   : 'text-[11px] leading-[18px]'
               }
-              maxFontSizeMultiplier={1.3}>
+              // A second line would run under the map's controls. Credits has it in scalable text.
+              allowFontScaling={false}>
               {text}
             </Text>
           </Pressable>

@@ -27,7 +27,7 @@ export function NearestStreet({square, knownStreet = ''}: Props) {
 
   const street =
     knownStreet || [data?.street, data?.postcode].filter(Boolean).join(', ');
-  const fallback = t(isError ? 'common.noConnection' : 'square.noStreet');
+  const fallback = t(isError ? 'square.streetUnavailable' : 'square.noStreet');
   return (
     <Text variant="detail" tone="muted" numberOfLines={2} className="shrink">
       {street ? t('square.nearStreet', {street}) : fallback}

@@ -36,7 +36,7 @@ export const account = {
       title: 'Every device is signed out',
       message: 'Your name and email address are erased.',
     },
-    offline: 'Deleting your account needs a connection.',
+    offline: 'No connection. Deleting your account needs a signal.',
     action: 'Delete my account',
     final: {
       title: 'Delete your account for good?',

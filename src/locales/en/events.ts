@@ -67,7 +67,7 @@ export const events = {
     updating: 'Updating. You can keep using the map.',
   },
   remove: {
-    title: 'Remove {{title}}?',
+    title: 'Remove “{{title}}”?',
     message:
       'Its map and walking routes leave this phone, which frees {{size}}. Your saved places stay. You can download it again while it is listed.',
     confirm: 'Remove',

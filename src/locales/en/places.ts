@@ -12,7 +12,7 @@ export const places = {
     editTitle: 'Edit place',
     saveChanges: 'Save changes',
     name: 'Name',
-    namePlaceholder: 'Back door, our corner, the good stall',
+    namePlaceholder: 'Back door, our corner…',
     nameRequired: 'Give this place a name.',
     note: 'Note',
     notePlaceholder: 'What should you look for?',

@@ -2,6 +2,7 @@ export const square = {
   sheetLabel: 'Square',
   nearStreet: 'Near {{street}}',
   noStreet: 'No street nearby',
+  streetUnavailable: 'Street name unavailable',
   copyAddress: 'Copy address',
   addressCopied: 'Address copied',
   sayIt: 'Say it',

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Place, PlaceMap} from '@/api/types';
+import {FittedHeading} from '@/components/FittedHeading';
 import {IconButton} from '@/components/IconButton';
 import {PlaceTile} from '@/components/place/PlaceTile';
 import {UnsyncedTag} from '@/components/place/UnsyncedTag';
@@ -71,11 +72,13 @@ export function PlaceDetails({place, map, onDeleted, ...handlers}: Props) {
       <View className="flex-row items-center gap-3">
         <PlaceTile place={place} map={map} />
         <View className="flex-1">
-          <Text role="heading" variant="heading">
-            {name}
-          </Text>
+          <FittedHeading variant="heading" text={name} />
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Text variant="detail" tone="muted" className="shrink">
+            <Text
+              variant="detail"
+              tone="muted"
+              numberOfLines={2}
+              className="shrink">
               {isOwn
                 ? map.title
                 : t('places.addedBy', {title: map.title, name: ownerName})}

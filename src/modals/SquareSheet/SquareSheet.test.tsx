@@ -45,7 +45,7 @@ test('says "No connection" when the street lookup fails', async () => {
 
   await openSquare();
 
-  expect(screen.getByText('No connection')).toBeVisible();
+  expect(screen.getByText('Street name unavailable')).toBeVisible();
 });
 
 test('copies the full address', async () => {

@@ -134,7 +134,7 @@ test('replaces the delete button with a notice while offline', async () => {
   await advanceTime();
 
   expect(
-    screen.getByText('Deleting your account needs a connection.'),
+    screen.getByText('No connection. Deleting your account needs a signal.'),
   ).toBeVisible();
   expect(screen.queryByText('Delete my account')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@/components/Button';
@@ -70,7 +70,7 @@ export function DeleteAccountScreen() {
         subtitle={t('account.delete.introduction')}
       />
       <NavigationRow
-        icon={Download}
+        icon={Upload}
         title={t('account.delete.export.title')}
         subtitle={t('account.delete.export.message')}
         onPress={exportAccountData}

@@ -2,6 +2,7 @@ import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {getSquareZoom} from '@/basemap';
 import {BottomPanel} from '@/components/BottomPanel';
@@ -27,6 +28,7 @@ const CHOOSING_ZOOM = 17;
 export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
   const {mapCenter, squareCode, eventId} = route.params;
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
   const {pingOutbox} = useSession();
   const mapRef = useRef<MapCanvasHandle>(null);
   const mapSource = useMapSource(mapCenter);
@@ -75,7 +77,8 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
         accessibilityLabel={t('home.map')}
         overlays={[facilitiesOverlay, placesOverlay]}
         pings={draftPings}
-        padding={padding}
+        // The header has no title, so on a short screen the square can sit beside its button.
+        padding={{...padding, top: insets.top}}
         onPress={position => selectSquare(getSquareAt(position))}
         onFeaturePress={({id}) => selectPin(id)}
       />

@@ -1,5 +1,4 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import Globe from 'lucide-react-native/icons/globe';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -12,6 +11,7 @@ import Search from 'lucide-react-native/icons/search';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import {Fragment} from 'react';
@@ -84,7 +84,7 @@ export function PrivacyScreen({navigation}: ScreenProps<'Privacy'>) {
       ))}
       <SectionHeading title={t('settings.yourData')} />
       <NavigationRow
-        icon={Download}
+        icon={Upload}
         title={t('settings.export')}
         onPress={exportAccountData}
       />

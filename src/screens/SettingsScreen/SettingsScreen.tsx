@@ -1,21 +1,21 @@
-import Download from 'lucide-react-native/icons/download';
 import Heart from 'lucide-react-native/icons/heart';
 import Layers from 'lucide-react-native/icons/layers';
 import LogOut from 'lucide-react-native/icons/log-out';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import {useTranslation} from 'react-i18next';
 
 import {Avatar} from '@/components/Avatar';
 import {Button} from '@/components/Button';
+import {FittedHeading} from '@/components/FittedHeading';
 import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {NavigationRow} from '@/components/NavigationRow';
 import {ScreenFrame} from '@/components/ScreenFrame';
 import {ScreenTitle} from '@/components/ScreenTitle';
 import {SectionHeading} from '@/components/SectionHeading';
-import {Text} from '@/components/Text';
 import {useAccount} from '@/hooks/useSession';
 import {useExport} from '@/modals/export/useExport';
 import type {ScreenProps} from '@/types/navigation';
@@ -35,7 +35,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
       <ScreenTitle title={t('settings.title')} />
       <ListRow
         leading={<Avatar userId={id} displayName={displayName} size={56} />}
-        title={<Text variant="heading">{displayName}</Text>}
+        title={<FittedHeading variant="heading" text={displayName} />}
         subtitle={email}
         trailing={
           <Button
@@ -62,7 +62,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         />
       )}
       <NavigationRow
-        icon={Download}
+        icon={Upload}
         title={t('settings.export')}
         onPress={exportAccountData}
       />

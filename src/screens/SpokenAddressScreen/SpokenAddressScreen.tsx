@@ -42,7 +42,11 @@ export function SpokenAddressScreen({route}: ScreenProps<'SpokenAddress'>) {
     <ScreenFrame
       title={name ?? t('square.sayIt')}
       dismissKind="close"
-      headerAction={<CopyAddressButton square={square} />}
+      headerAction={
+        <View className="pr-2.5">
+          <CopyAddressButton square={square} />
+        </View>
+      }
       footer={
         <Button
           variant="tinted"

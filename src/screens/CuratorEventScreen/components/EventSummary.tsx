@@ -7,6 +7,7 @@ import {View} from 'react-native';
 
 import type {CuratorEvent} from '@/api/curator';
 import {ActionTile} from '@/components/ActionTile';
+import {FittedHeading} from '@/components/FittedHeading';
 import {Text} from '@/components/Text';
 import {useAppNavigation} from '@/hooks/useAppNavigation';
 import {useFormatEventDates} from '@/hooks/useFormatEventDates';
@@ -31,9 +32,7 @@ export function EventSummary({event}: {event: CuratorEvent}) {
 
   return (
     <View className="gap-2 px-gutter pb-1">
-      <Text role="heading" variant="title" numberOfLines={2}>
-        {event.title}
-      </Text>
+      <FittedHeading variant="title" text={event.title} />
       <View className="flex-row flex-wrap items-center gap-2">
         <EventStatusTag event={event} />
         <Text variant="label" className="shrink">

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import type {Facility} from '@/api/events';
 import {FacilityTile} from '@/components/event/FacilityTile';
+import {FittedHeading} from '@/components/FittedHeading';
 import {Text} from '@/components/Text';
 
 export function FacilityHeading({facility}: {facility: Facility}) {
@@ -11,9 +12,7 @@ export function FacilityHeading({facility}: {facility: Facility}) {
     <View className="flex-row items-center gap-3">
       <FacilityTile category={facility.category} />
       <View className="flex-1">
-        <Text role="heading" variant="heading">
-          {facility.name}
-        </Text>
+        <FittedHeading variant="heading" text={facility.name} />
         <Text variant="detail" tone="muted">
           {t(`events.category.${facility.category}`)}
         </Text>

@@ -8,6 +8,7 @@ import {MAX_PLACE_COUNT} from '@/api/limits';
 import type {PlaceMap} from '@/api/types';
 import {ActionTile} from '@/components/ActionTile';
 import {AvatarStack} from '@/components/AvatarStack';
+import {FittedHeading, isLongHeading} from '@/components/FittedHeading';
 import {Notice} from '@/components/Notice';
 import {UnsyncedTag} from '@/components/place/UnsyncedTag';
 import {Text} from '@/components/Text';
@@ -18,9 +19,6 @@ import {useMapActions} from '@/modals/maps/useMapActions';
 
 import {MapPreview} from './MapPreview';
 import {getTileActions} from '../getTileActions';
-
-// A longer title is set smaller, and takes the full width above the avatars.
-const MAX_SHORT_TITLE_LENGTH = 24;
 
 /** Memoized, so that searching and selecting do not re-render the map view. */
 export const MapOverview = memo(({map}: {map: PlaceMap}) => {
@@ -34,15 +32,9 @@ export const MapOverview = memo(({map}: {map: PlaceMap}) => {
     isShared && t('common.peopleCount', {count: map.memberCount}),
     isGuide && t(map.listed ? 'maps.detail.listed' : 'maps.detail.unlisted'),
   ]).join(' · ');
-  const isTitleLong = map.title.length > MAX_SHORT_TITLE_LENGTH;
-  const title = (
-    <Text
-      role="heading"
-      variant={isTitleLong ? 'heading' : 'title'}
-      className="max-w-full">
-      {map.title}
-    </Text>
-  );
+  // A long title takes the full width, above the avatars.
+  const isTitleLong = isLongHeading(map.title);
+  const title = <FittedHeading variant="title" text={map.title} />;
 
   return (
     <>

@@ -99,7 +99,7 @@ function Subtitle({
   isSearchResult,
 }: Omit<Props, 'map' | 'selection'>) {
   const formatDistance = useFormatDistance();
-  const details = compact([place.note, place.street]).join(' · ');
+  const details = compact([place.street, place.note]).join(' · ');
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
       {distanceOrigin && (

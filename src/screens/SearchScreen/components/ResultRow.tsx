@@ -105,19 +105,21 @@ function PlaceRow({item: {place, square}, ...props}: RowProps<PlaceItem>) {
   if (!map) {
     return null;
   }
-  const details = [
-    joinDetails(formatShortAddress(square), map.title),
-    joinDetails(place.street, place.note),
-  ];
+  const details = joinDetails(map.title, place.street, place.note);
   return (
     <ListRow
       leading={<PlaceTile place={place} map={map} />}
       title={place.name}
-      subtitle={compact(details).map((detail, index) => (
-        <Text key={index} variant="detail" tone="muted" numberOfLines={1}>
-          {detail}
-        </Text>
-      ))}
+      subtitle={
+        <>
+          <Text variant="detail" tone="muted">
+            {formatShortAddress(square)}
+          </Text>
+          <Text variant="detail" tone="muted" numberOfLines={2}>
+            {details}
+          </Text>
+        </>
+      }
       {...props}
     />
   );

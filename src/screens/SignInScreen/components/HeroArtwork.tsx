@@ -1,8 +1,9 @@
 import range from 'lodash/range';
 import {View} from 'react-native';
-import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 
 import {AddressText} from '@/components/AddressText';
+import {SurfaceFade} from '@/components/SurfaceFade';
 import {useTheme} from '@/hooks/useTheme';
 import {FLOATING_STYLE} from '@/theme/styles';
 
@@ -39,17 +40,7 @@ export function HeroArtwork() {
         style={FLOATING_STYLE}>
         <AddressText address={SAMPLE_ADDRESS} variant="headline" />
       </View>
-      <View className="absolute inset-x-0 -bottom-px">
-        <Svg width="100%" height={FADE_HEIGHT}>
-          <Defs>
-            <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.surface} stopOpacity={0} />
-              <Stop offset="0.95" stopColor={colors.surface} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#fade)" />
-        </Svg>
-      </View>
+      <SurfaceFade height={FADE_HEIGHT} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ export function HeroMap() {
   const hasBasemap = useAtomValue(basemapAtom) !== null;
   return (
     <View
-      className="min-h-64 grow"
+      className="min-h-56 grow"
       style={{backgroundColor: PALETTES[scheme].park}}>
       {hasBasemap && <DefaultViewMap />}
       <HeroArtwork />

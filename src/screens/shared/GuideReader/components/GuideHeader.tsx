@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
+import {FittedHeading} from '@/components/FittedHeading';
 import {Byline} from '@/components/guide/Byline';
 import {MapCanvas} from '@/components/map/MapCanvas';
 import {SectionHeading} from '@/components/SectionHeading';
@@ -42,9 +43,7 @@ export function GuideHeader({guide, onOpenMap}: Props) {
       <View
         className="gap-2.5 rounded-t-sheet bg-surface px-gutter pt-5"
         style={{marginTop: -RADII.sheet}}>
-        <Text role="heading" variant="title">
-          {guide.title}
-        </Text>
+        <FittedHeading variant="title" text={guide.title} />
         <Byline
           authorName={guide.authorName}
           placeCount={guide.places.length}

@@ -37,7 +37,7 @@ export function PingSummary({ping, isHeading = false}: Props) {
             numberOfLines={1}
           />
         )}
-        <View className="flex-row gap-2">
+        <View className="flex-row gap-1">
           <Text
             variant="detail"
             tone="muted"
@@ -47,7 +47,10 @@ export function PingSummary({ping, isHeading = false}: Props) {
               ? t('pings.senderInMap', {name, title: map.title})
               : name}
           </Text>
-          <Text variant="detail" tone="ping">
+          <Text aria-hidden variant="detail" tone="muted">
+            ·
+          </Text>
+          <Text variant="detail" tone="ping" className="shrink-0">
             {t('pings.minutesLeft', {minutes: ping.minutesLeft})}
           </Text>
         </View>

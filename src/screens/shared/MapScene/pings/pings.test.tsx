@@ -56,6 +56,17 @@ test('labels the square with the sender and the time left', async () => {
   ]);
 });
 
+test('labels a square that two people pinged with the newer ping', async () => {
+  await receivePing(mika);
+  await advanceTime(1000);
+
+  await receivePing(jo);
+
+  expect(fakeMap.getFeatures('ping-labels')).toMatchObject([
+    {label: 'Jo · 15 min'},
+  ]);
+});
+
 test('names the map of a ping that is not on the active map', async () => {
   await receivePing();
 
