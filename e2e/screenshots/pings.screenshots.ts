@@ -34,6 +34,10 @@ test('pings of a crew', async ({createUser, openPhone}) => {
   await phone.installClock();
   await captureScreen(phone, 'ping-home');
 
+  await phone.press('Ping');
+  await captureScreen(phone, 'ping-choose-square');
+
+  await phone.press('Close');
   await phone.press('1 more ping');
   await captureScreen(phone, 'ping-list');
 

@@ -77,6 +77,10 @@ test('location and settings', async ({createUser, openPhone}) => {
   await phone.press('Settings');
   await captureScreen(phone, 'settings');
 
+  await phone.press('Edit your name');
+  await captureScreen(phone, 'settings-name');
+
+  await phone.press('Back');
   await phone.press(/^Sign out/);
   await captureScreen(phone, 'settings-sign-out');
 });

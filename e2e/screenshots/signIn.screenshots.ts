@@ -1,6 +1,6 @@
 import {fetchSignInCode} from '../../dev/mail/fetchSignInCode';
 import {createEmail, expect, test} from '../support/fixtures';
-import {captureScreen} from '../support/screenshots';
+import {captureOnceVisible, captureScreen} from '../support/screenshots';
 import {MAIL_URL} from '../support/stack';
 
 test('signing in for the first time', async ({openPhone}) => {
@@ -31,4 +31,14 @@ test('signing in for the first time', async ({openPhone}) => {
   await phone.press('Continue');
   await expect(phone.getText('Tap the map to choose a square')).toBeVisible();
   await captureScreen(phone, 'home-empty');
+});
+
+test('an expired session', async ({createUser, openPhone}) => {
+  const phone = await openPhone(await createUser());
+  await phone.page.route('**/api/events', route =>
+    route.fulfill({status: 401}),
+  );
+
+  await phone.press('Events');
+  await captureOnceVisible(phone, /^Please sign in again/, 'sign-in-expired');
 });

@@ -4,7 +4,7 @@ export const signIn = {
     'Every 3 m square has an address you can say out loud. No ads, no tracking.',
   heroMap: 'A map with one square highlighted',
   sessionExpired:
-    'Please sign in again. Anything that hasn’t synced is safe on this phone.',
+    'Please sign in again. Unsynced changes are safe on this phone.',
   email: 'Email address',
   invalidEmail: 'Enter an email address, like name@example.com.',
   requestCode: 'Email me a code',

@@ -38,11 +38,12 @@ export function SignInScreen() {
           <Text role="heading" variant="title">
             {t('signIn.tagline')}
           </Text>
-          <Text tone="muted">{t('signIn.introduction')}</Text>
+          {expiredAccount ? (
+            <Notice variant="info" message={t('signIn.sessionExpired')} />
+          ) : (
+            <Text tone="muted">{t('signIn.introduction')}</Text>
+          )}
         </View>
-        {expiredAccount && (
-          <Notice variant="info" message={t('signIn.sessionExpired')} />
-        )}
         <EmailForm initialEmail={expiredAccount?.email ?? ''} />
         <SocialSignInButtons />
       </View>
