@@ -86,9 +86,10 @@ function buildPingLabelsOverlay(
   scheme: ColorScheme,
 ): MapOverlay {
   // Labels on one square would overlap, so only its first ping gets one.
-  const features = uniqBy(pings, ({square}) => `${square.row}/${square.column}`)
-    .filter(ping => ping.label)
-    .map(({id, square, label}) => createTopEdgeFeature(square, {id, label}));
+  const features = uniqBy(
+    pings.filter(ping => ping.label),
+    ({square}) => `${square.row}/${square.column}`,
+  ).map(({id, square, label}) => createTopEdgeFeature(square, {id, label}));
   return {
     id: 'ping-labels',
     slot: 'top',
