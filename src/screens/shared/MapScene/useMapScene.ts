@@ -86,7 +86,6 @@ export function useMapScene(eventId?: string) {
 
   const applyFocus = useEffectEvent((request: MapFocus) => {
     setFocus(null);
-    setSelection(null);
     match(request)
       .with({kind: 'square'}, square => selectSquare(square.selection))
       .with({kind: 'pin'}, ({placeId}) => highlightPlace(placeId))
@@ -95,10 +94,16 @@ export function useMapScene(eventId?: string) {
   });
 
   useEffect(() => {
-    if (focus && isFocused) {
+    if (!focus || !isFocused) {
+      return;
+    }
+    // The Square sheet closes first, or the camera would still allow for its height.
+    if (selection && focus.kind !== 'square') {
+      setSelection(null);
+    } else {
       applyFocus(focus);
     }
-  }, [focus, isFocused]);
+  }, [focus, isFocused, selection]);
 
   return {
     eventId,
