@@ -12,6 +12,7 @@ import {publishGuide} from '@/api/guides';
 import {createInvite, joinMap} from '@/api/invites';
 import {MAX_BATCH_OPERATION_COUNT} from '@/api/limits';
 import {createMap, fetchMapContent} from '@/api/maps';
+import {sendPing} from '@/api/pings';
 import {sendPlaceOperations, type NewPlace} from '@/api/places';
 import type {MapColour, Place, PlaceMap, Visibility} from '@/api/types';
 import {encodeSquareCode, getSquareAt, getSquareCenter} from '@/square';
@@ -91,6 +92,20 @@ export class ApiUser {
     const placeIds = (await this.fetchPlaces(map)).map(place => place.id);
     const body = {placeIds, introduction, listed: true};
     return publishGuide(this.client, map.id, body);
+  }
+
+  async sendPing(
+    map: PlaceMap,
+    position: LatLon,
+    message: string,
+  ): Promise<void> {
+    await sendPing(this.client, {
+      id: randomUUID(),
+      mapId: map.id,
+      squareCode: encodeSquareCode(getSquareAt(position)),
+      message,
+      durationMinutes: 15,
+    });
   }
 
   private async buildPlace(map: PlaceMap, seed: PlaceSeed): Promise<NewPlace> {

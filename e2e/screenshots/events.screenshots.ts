@@ -4,6 +4,7 @@ import type {EventMap} from '@/api/events';
 
 import {CONCERT, FESTIVAL, MARKET, publishDraft} from '../../dev/seed/events';
 import {FESTIVAL_CREW} from '../../dev/seed/maps';
+import {createCrewMap} from '../support/crew';
 import {
   downloadEvent,
   getFestivalFacility,
@@ -125,6 +126,26 @@ test('an event map and its routes', async ({
   await phone.press('My location');
   await expect(phone.getText('In a straight line')).toBeVisible();
   await captureScreen(phone, 'route-unavailable');
+});
+
+test('a ping on an event map', async ({addEvent, createUser, openPhone}) => {
+  const festival = await addEvent(FESTIVAL);
+  const user = await createUser();
+  const mika = await createUser('Mika');
+  const map = await createCrewMap(user, [mika]);
+  await mika.sendPing(
+    map,
+    {lat: 60.17478, lon: 24.94522},
+    'By the big oak, come now',
+  );
+  const phone = await openPhone(user);
+  await limitCatalog(phone, [festival]);
+  await downloadEvent(phone, festival.title);
+  await phone.press(`Open ${festival.title}`);
+  await captureScreen(phone, 'event-ping');
+
+  await phone.page.getByRole('checkbox', {name: 'Toilets'}).click();
+  await captureScreen(phone, 'event-ping-filtered');
 });
 
 test('Walk here outside any pack', async ({createUser, openPhone}) => {

@@ -1,8 +1,3 @@
-import {randomUUID} from 'node:crypto';
-
-import {sendPing} from '@/api/pings';
-import {encodeSquareCode, getSquareAt} from '@/square';
-
 import {FESTIVAL_CREW, MEMBER_PLACES} from '../../dev/seed/maps';
 import {expect, test} from '../support/fixtures';
 import {captureScreen, padMapSeed, padText} from '../support/screenshots';
@@ -17,19 +12,8 @@ test('pings of a crew', async ({createUser, openPhone}) => {
   const map = await user.createMap(padMapSeed(FESTIVAL_CREW));
   await user.addMembers(map, [mika, jo]);
   await mika.addPlaces(map, MEMBER_PLACES);
-  const pings = [
-    {sender: jo, position: STATION, message: 'Just off the train'},
-    {sender: mika, position: BIG_OAK, message: 'By the big oak, come now'},
-  ];
-  for (const {sender, position, message} of pings) {
-    await sendPing(sender.client, {
-      id: randomUUID(),
-      mapId: map.id,
-      squareCode: encodeSquareCode(getSquareAt(position)),
-      message: padText(message, 60),
-      durationMinutes: 15,
-    });
-  }
+  await jo.sendPing(map, STATION, padText('Just off the train', 60));
+  await mika.sendPing(map, BIG_OAK, padText('By the big oak, come now', 60));
   const phone = await openPhone(user);
   await phone.installClock();
   await captureScreen(phone, 'ping-home');

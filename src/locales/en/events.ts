@@ -75,7 +75,7 @@ export const events = {
   map: {
     label: 'Map of {{title}}',
     search: 'Search this event',
-    nearest: 'Nearest to centre · {{offset}}',
+    nearest: 'Nearest to centre\n{{offset}}',
     walkTo: 'Walk to {{name}}',
     update: 'Update map',
     listNearest: 'List facilities, nearest first',
