@@ -192,3 +192,14 @@ test('ignores a street found for a square that the place has left', async () => 
 
   expect(device.store.getPlace(place.id)?.street).toBe('');
 });
+
+test('dates the places of a batch in their order', async () => {
+  const {device} = await setUpDevice();
+
+  const [first, second] = device.places.saveMany([
+    buildPlaceDraft(),
+    buildPlaceDraft(),
+  ]);
+
+  expect(Date.parse(second.createdAt) - Date.parse(first.createdAt)).toBe(1);
+});

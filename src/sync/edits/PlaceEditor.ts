@@ -125,7 +125,11 @@ export class PlaceEditor {
     mapId: string | undefined,
   ): Place[] {
     const map = this.getTargetMap(mapId);
-    const places = contents.map(content => this.buildPlace(content, map));
+    // Places are ordered by createdAt, so each gets its own millisecond.
+    const firstCreatedAtMs = Date.now() - contents.length + 1;
+    const places = contents.map((content, index) =>
+      this.buildPlace(content, map, firstCreatedAtMs + index),
+    );
     this.addToMap(
       map,
       places.map(place => ({type: 'createPlace', place})),
@@ -139,8 +143,12 @@ export class PlaceEditor {
     this.store.enqueue(isNewMap ? [{type: 'createMap', map}, ...edits] : edits);
   }
 
-  private buildPlace(content: PlaceContent, map: PlaceMap): Place {
-    const now = new Date().toISOString();
+  private buildPlace(
+    content: PlaceContent,
+    map: PlaceMap,
+    createdAtMs = Date.now(),
+  ): Place {
+    const createdAt = new Date(createdAtMs).toISOString();
     return {
       id: createUuid(),
       mapId: map.id,
@@ -153,8 +161,8 @@ export class PlaceEditor {
       street: content.street ?? '',
       visibility: limitVisibility(content.visibility ?? 'private', map),
       guideIndex: null,
-      createdAt: now,
-      updatedAt: now,
+      createdAt,
+      updatedAt: createdAt,
     };
   }
 
