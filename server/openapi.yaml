@@ -3383,10 +3383,15 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Facility'
+        drawnPaths:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrawnPath'
         basemap:
           $ref: '#/components/schemas/Tileset'
       required:
       - basemap
+      - drawnPaths
       - event
       - facilities
       - formatVersion

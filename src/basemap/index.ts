@@ -1,6 +1,7 @@
 export * from './assets';
 export * from './camera';
 export * from './geojson';
+export * from './overlays/drawnPaths';
 export * from './overlays/facilities';
 export * from './overlays/grid';
 export * from './overlays/markedSquares';

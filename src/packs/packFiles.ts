@@ -50,6 +50,12 @@ const manifestSchema: v.GenericSchema<PackManifest> = v.object({
       lon: v.number(),
     }),
   ),
+  drawnPaths: v.array(
+    v.object({
+      id: v.string(),
+      points: v.array(v.object({lat: v.number(), lon: v.number()})),
+    }),
+  ),
   basemap: v.object({
     minZoom: v.number(),
     maxZoom: v.number(),

@@ -58,6 +58,14 @@ const WALK_GRAPH: WalkGraphData = {
   ],
 };
 
+const DRAWN_PATH = {
+  id: 'path-1',
+  points: [
+    {lat: 60.173, lon: 24.944},
+    {lat: 60.174, lon: 24.945},
+  ],
+};
+
 export interface PackSeed extends Partial<Omit<EventMap, 'packSizeBytes'>> {
   facilities?: Facility[];
   formatVersion?: number;
@@ -95,6 +103,7 @@ export function buildPack({
     formatVersion,
     event: omit(event, 'coverUrl'),
     facilities,
+    drawnPaths: [DRAWN_PATH],
     basemap: {minZoom: 10, maxZoom: 14, attribution: []},
   };
   const tiles = new Uint8Array(tileBytes).fill(event.version);

@@ -39,6 +39,7 @@ def write_pack(
             "format_version": PACK_FORMAT_VERSION,
             "event": publication,
             "facilities": event.facilities.all(),
+            "drawn_paths": event.drawn_paths.all(),
             "basemap": describe_archive(archive),
         }
     )

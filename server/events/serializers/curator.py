@@ -1,10 +1,10 @@
 from rest_framework import serializers
 
 from common.fields import EnumField, LatitudeField, LongitudeField, TextField
-from events.limits import MAX_FACILITY_NAME_LENGTH, MAX_PATH_POINT_COUNT, MAX_TITLE_LENGTH
+from events.limits import MAX_FACILITY_NAME_LENGTH, MAX_TITLE_LENGTH
 from events.models import BuildStatus, EventStatus, FacilityCategory
 from events.serializers.fields import AreaField, TimeZoneField
-from events.serializers.visitor import EventSerializer, FacilitySerializer
+from events.serializers.visitor import DrawnPathSerializer, EventSerializer, FacilitySerializer
 from events.walking.reachability import UnreachableReason
 from geodata.serializers import PositionSerializer
 
@@ -61,13 +61,6 @@ class FacilityWarningSerializer(serializers.Serializer):
 
 class FacilityWarningListSerializer(serializers.Serializer):
     warnings = FacilityWarningSerializer(many=True)
-
-
-class DrawnPathSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    points = serializers.ListField(
-        child=PositionSerializer(), min_length=2, max_length=MAX_PATH_POINT_COUNT
-    )
 
 
 class DrawnPathListSerializer(serializers.Serializer):

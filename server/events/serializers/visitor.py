@@ -1,10 +1,10 @@
 from rest_framework import serializers
 
 from common.fields import EnumField, LatitudeField, LongitudeField, TextField
-from events.limits import MAX_FACILITY_NAME_LENGTH, MAX_TITLE_LENGTH
+from events.limits import MAX_FACILITY_NAME_LENGTH, MAX_PATH_POINT_COUNT, MAX_TITLE_LENGTH
 from events.models import FacilityCategory
 from events.serializers.fields import AreaField, TimeZoneField
-from geodata.serializers import TilesetSerializer
+from geodata.serializers import PositionSerializer, TilesetSerializer
 
 
 class EventSerializer(serializers.Serializer):
@@ -37,6 +37,13 @@ class FacilitySerializer(serializers.Serializer):
     lon = LongitudeField()
 
 
+class DrawnPathSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    points = serializers.ListField(
+        child=PositionSerializer(), min_length=2, max_length=MAX_PATH_POINT_COUNT
+    )
+
+
 class PackSerializer(serializers.Serializer):
     url = serializers.FileField(source="pack", help_text="Needs no token and supports Range.")
     sha256 = serializers.CharField(source="pack_sha256")
@@ -50,4 +57,5 @@ class PackManifestSerializer(serializers.Serializer):
     formatVersion = serializers.IntegerField(source="format_version")
     event = PackEventSerializer()
     facilities = FacilitySerializer(many=True)
+    drawnPaths = DrawnPathSerializer(source="drawn_paths", many=True)
     basemap = TilesetSerializer()

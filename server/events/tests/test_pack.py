@@ -45,6 +45,12 @@ def test_manifest_holds_the_event_and_its_facilities(pack):
     assert (manifest["basemap"]["minZoom"], manifest["basemap"]["maxZoom"]) == (0, 14)
 
 
+def test_manifest_holds_the_drawn_path(pack):
+    manifest = json.loads(pack.read("manifest.json"))
+
+    assert [len(path["points"]) for path in manifest["drawnPaths"]] == [2]
+
+
 def test_walk_graph_holds_the_drawn_path(pack):
     assert json.loads(pack.read("walk-graph.json"))["edges"] == [[0, 1, 99.998]]
 

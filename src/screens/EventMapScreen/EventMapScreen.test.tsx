@@ -28,6 +28,12 @@ test('takes its labels from the pack even while online', async () => {
   );
 });
 
+test('draws the paths that the curator drew', async () => {
+  await openEvent();
+
+  expect(fakeMap.getFeatures('drawn-paths')).toHaveLength(1);
+});
+
 test('shows only the categories whose chips are on', async () => {
   await openEvent();
 

@@ -13,6 +13,7 @@ import type {MapCanvasHandle} from '@/components/map/types';
 import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {isInBbox} from '@/geo';
 import {useActiveMap} from '@/hooks/useActiveMap';
+import {useDrawnPathsOverlay} from '@/hooks/useDrawnPathsOverlay';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {usePlaces} from '@/hooks/useLocalStore';
 import {useMapSource, usePackSource} from '@/hooks/useMapSource';
@@ -69,6 +70,7 @@ export function WalkingRouteScreen({
   const facilities = pack?.manifest.facilities ?? NO_FACILITIES;
   const facility = facilities.find(({id}) => id === facilityId);
   const pins = [...facilities, ...usePlaces(activeMap?.id)];
+  const pathsOverlay = useDrawnPathsOverlay(pack);
   const routeOverlay = useRouteOverlay(mapRef, plan, start, destination);
   const placesOverlay = usePlacesOverlay(activeMap);
   const facilitiesOverlay = useFacilitiesOverlay(facilities, {
@@ -106,6 +108,7 @@ export function WalkingRouteScreen({
         initialView={{center: destination, zoom: INITIAL_ZOOM}}
         accessibilityLabel={t('route.mapLabel')}
         overlays={compact([
+          pathsOverlay,
           routeOverlay,
           facilitiesOverlay,
           isChoosing && placesOverlay,

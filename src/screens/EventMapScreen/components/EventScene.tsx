@@ -7,6 +7,7 @@ import type {Facility, FacilityCategory} from '@/api/events';
 import type {SquareSelection} from '@/atoms/mapFocus';
 import {EventHeader} from '@/components/event/EventHeader';
 import {IconButton} from '@/components/IconButton';
+import {useDrawnPathsOverlay} from '@/hooks/useDrawnPathsOverlay';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {usePackSource} from '@/hooks/useMapSource';
 import {MapSwitcherChip} from '@/modals/maps/MapSwitcherChip';
@@ -49,7 +50,8 @@ export function EventScene({pack}: {pack: InstalledPack}) {
       ),
     [facilities, isFiltered, categories, selectedId],
   );
-  const overlay = useFacilitiesOverlay(shownFacilities, {selectedId});
+  const pathsOverlay = useDrawnPathsOverlay(pack);
+  const facilitiesOverlay = useFacilitiesOverlay(shownFacilities, {selectedId});
 
   function selectFacility(facilityId: string | undefined) {
     const facility = facilities.find(({id}) => id === facilityId);
@@ -78,7 +80,7 @@ export function EventScene({pack}: {pack: InstalledPack}) {
       source={source}
       initialView={initialCamera}
       accessibilityLabel={t('events.map.label', {title: event.title})}
-      overlays={[overlay]}
+      overlays={[pathsOverlay, facilitiesOverlay]}
       onFeaturePress={({id}) => selectFacility(id)}
       onCameraIdle={
         isFiltered ? ({center}) => setFilterCenter(center) : undefined
