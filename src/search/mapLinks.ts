@@ -103,10 +103,10 @@ function parseAppleLink(url: string): MapLink {
   if (destination) {
     return createLink(parsePlace(destination));
   }
-  // `ll` is the marker here, and `q` is its label unless it holds coordinates.
+  // `ll` is the marker here, and beside it `q` is only a label.
   const query = getParameter(url, 'q', 'query', 'address');
   const marker = getParameter(url, 'coordinate', 'll');
-  const place = parsePlace(query) ? query : (marker ?? query);
+  const place = marker ?? query;
   return createPlaceLink(place, parsePlace(getParameter(url, 'center', 'sll')));
 }
 

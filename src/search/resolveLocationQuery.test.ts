@@ -37,6 +37,7 @@ test.each([
   'maps.google.com/?ll=51.4,-0.2&q=loc:51.508039, -0.128069',
   'https://maps.google.com/maps?saddr=51.4,-0.2&daddr=51.3,-0.3+to:51.508039,-0.128069',
   'https://maps.apple.com/?ll=51.508039,-0.128069&q=Dropped%20Pin',
+  'https://maps.apple.com/?ll=51.508039,-0.128069&q=12,14',
   'https://maps.apple.com/?sll=51.4,-0.2&q=51.508039,-0.128069',
   'https://maps.apple.com/?ll=51.4,-0.2&daddr=51.508039,-0.128069',
   'https://maps.apple.com/place?address=1%20Road&coordinate=51.508039%2C-0.128069&name=Pin',
