@@ -11,6 +11,7 @@ import {MapCanvas} from '@/components/map/MapCanvas';
 import type {MapCanvasHandle} from '@/components/map/types';
 import {usePanelPadding} from '@/components/map/usePanelPadding';
 import {useActiveMap} from '@/hooks/useActiveMap';
+import {useDrawnPathsOverlay} from '@/hooks/useDrawnPathsOverlay';
 import {useFacilitiesOverlay} from '@/hooks/useFacilitiesOverlay';
 import {usePlaces} from '@/hooks/useLocalStore';
 import {useMapSource} from '@/hooks/useMapSource';
@@ -34,7 +35,9 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
   const mapSource = useMapSource(mapCenter);
   const activeMap = useActiveMap();
   const places = usePlaces(activeMap?.id);
-  const facilities = useInstalledPack(eventId)?.manifest.facilities;
+  const pack = useInstalledPack(eventId);
+  const facilities = pack?.manifest.facilities;
+  const pathsOverlay = useDrawnPathsOverlay(pack);
   const placesOverlay = usePlacesOverlay(activeMap);
   const facilitiesOverlay = useFacilitiesOverlay(facilities);
   const [sentMapId, setSentMapId] = useState<string>();
@@ -75,7 +78,7 @@ export function PingComposerScreen({route}: ScreenProps<'PingComposer'>) {
             : {center: mapCenter, zoom: CHOOSING_ZOOM}
         }
         accessibilityLabel={t('home.map')}
-        overlays={[facilitiesOverlay, placesOverlay]}
+        overlays={[pathsOverlay, facilitiesOverlay, placesOverlay]}
         pings={draftPings}
         // The header has no title, so on a short screen the square can sit beside its button.
         padding={{...padding, top: insets.top}}
