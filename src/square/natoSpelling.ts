@@ -14,3 +14,14 @@ export function getNatoSpelling(text: string): string[] {
     character => NATO_ALPHABET[character] ?? character,
   );
 }
+
+// People also write `Alpha`, `Xray` and `X ray`.
+const NATO_WORD = new RegExp(
+  `\\b(?:${Object.values(NATO_ALPHABET).join('|')}|alpha|x ?ray)\\b`,
+  'gi',
+);
+
+/** Replaces each code word in `text` with its letter. */
+export function replaceNatoWords(text: string): string {
+  return text.replace(NATO_WORD, word => word.charAt(0));
+}

@@ -1,3 +1,4 @@
+import {replaceNatoWords} from './natoSpelling';
 import {parseSpokenNumber} from './spokenNumber';
 import {normalizePastedText, removeDiacritics} from './unicode';
 import {VOCABULARY} from './vocabulary';
@@ -27,7 +28,7 @@ const AREA_CODE =
 const ALPHANUMERIC = /[a-z\d\u00c0-\u1fff\u3040-\ud7ff]/i;
 const NUMBER_LABEL = /^(?:number|no)$/;
 /** The app shows an area code as `Area XU093`, so people read it out that way. */
-const AREA_LABEL = /^area(?: code)?\W+/i;
+const AREA_LABEL = /^(?:in (?=[a-z]))?(?:area(?: code)?\W+)?/i;
 const SPOKEN_DOT = / dot(?= )/gi;
 /** `·`, or the dots of `word.word.27`, which no street address has. */
 const ADDRESS_SEPARATORS = /·|[a-z]\.[a-z]+\.\d/i;
@@ -67,7 +68,8 @@ function readNumber(tokens: Token[], index: number) {
 }
 
 function readAreaCode(suffix: string): string | undefined {
-  const [areaCode] = AREA_CODE.exec(suffix.replace(AREA_LABEL, '')) ?? [];
+  const text = replaceNatoWords(suffix.replace(AREA_LABEL, ''));
+  const [areaCode] = AREA_CODE.exec(text) ?? [];
   return areaCode?.replace(/\W/g, '').toUpperCase().replace(/O/g, '0');
 }
 
