@@ -94,7 +94,6 @@ export function PlaceDetails({place, map, onDeleted, ...handlers}: Props) {
           onPress={() => showPlaceMenu(place, onDeleted)}
         />
       </View>
-      {place.note !== '' && <Text selectable>{place.note}</Text>}
       <AddressHeadline
         square={square}
         name={name}
@@ -110,6 +109,11 @@ export function PlaceDetails({place, map, onDeleted, ...handlers}: Props) {
         onShare={() => sharePlace(place)}
         {...handlers}
       />
+      {place.note !== '' && (
+        <View className="rounded-control bg-fill px-4 py-3">
+          <Text selectable>{place.note}</Text>
+        </View>
+      )}
     </>
   );
 }
