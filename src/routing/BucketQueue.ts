@@ -1,36 +1,36 @@
-import FlatQueue from 'flatqueue';
-
 interface Bucket<Item> {
   /** No item in this bucket or a later one has a lower priority. */
   minPriority: number;
   items: Item[];
 }
 
-/** A priority queue that orders items only to `bucketWidth`, so most pushes skip the heap. */
+/** A priority queue that orders items only to `bucketWidth`, so it needs no heap. */
 export class BucketQueue<Item> {
-  private readonly heap = new FlatQueue<Bucket<Item>>();
-  private readonly buckets = new Map<number, Bucket<Item>>();
+  private readonly buckets: (Item[] | undefined)[] = [];
+  private firstIndex = Infinity;
 
   constructor(private readonly bucketWidth: number) {}
 
+  /** `priority` must be finite and not negative. */
   push(item: Item, priority: number): void {
-    const minPriority =
-      Math.floor(priority / this.bucketWidth) * this.bucketWidth;
-    const bucket = this.buckets.get(minPriority);
-    if (bucket) {
-      bucket.items.push(item);
-      return;
+    const index = Math.floor(priority / this.bucketWidth);
+    const items = this.buckets[index];
+    if (items) {
+      items.push(item);
+    } else {
+      this.buckets[index] = [item];
+      this.firstIndex = Math.min(this.firstIndex, index);
     }
-    const newBucket = {minPriority, items: [item]};
-    this.buckets.set(minPriority, newBucket);
-    this.heap.push(newBucket, minPriority);
   }
 
   popBucket(): Bucket<Item> | undefined {
-    const bucket = this.heap.pop();
-    if (bucket) {
-      this.buckets.delete(bucket.minPriority);
+    for (; this.firstIndex < this.buckets.length; this.firstIndex++) {
+      const items = this.buckets[this.firstIndex];
+      if (items) {
+        this.buckets[this.firstIndex] = undefined;
+        return {minPriority: this.firstIndex * this.bucketWidth, items};
+      }
     }
-    return bucket;
+    return undefined;
   }
 }

@@ -4,7 +4,7 @@ import {getPlaneDistanceM} from './projection';
 import type {SnapPair} from './snap';
 import type {Chain, GraphNode, Snap, WalkGraph} from './types';
 
-/** Wider buckets mean fewer heap operations, but more nodes that are expanded twice. */
+/** Wider buckets are fewer to allocate, but more nodes are expanded twice. */
 const BUCKET_WIDTH_M = 12;
 
 /** The walk between a snap and one end of its chain. */
